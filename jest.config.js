@@ -1,0 +1,37 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+// Workers inherit this zone. Its daylight-saving dates are the ones that the tests name.
+process.env.TZ = 'Europe/Berlin';
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transform: {
+    ...expoPreset.transform,
+    '\\.(tflite|wav)$': 'jest-expo/src/preset/assetFileTransformer.js',
+  },
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testMatch: ['**/__tests__/**/*.test.ts'],
+      testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
+    },
+    {
+      ...sharedConfig,
+      displayName: 'screens',
+      testMatch: ['**/__tests__/**/*.test.tsx'],
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.ts'],
+      // react-native-paper-dates depends on the ESM-only color, color-string, color-convert and color-name.
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(color|'),
+      ),
+    },
+  ],
+};
