@@ -1,0 +1,14 @@
+import type { StoreApi } from 'zustand';
+
+import type { Services } from '@/services/Services';
+
+import type { AppState } from './AppState';
+import type { Repository } from './persistence/Repository';
+
+/** What every slice factory receives. */
+export interface SliceContext {
+  get: StoreApi<AppState>['getState'];
+  set: StoreApi<AppState>['setState'];
+  services: Services;
+  repository: Repository;
+}
