@@ -1,0 +1,40 @@
+import { ALL_WEEKDAYS, getWeekdayName, listWeekdaysFrom } from '../weekdays';
+import { type Alarm, REPEAT_MODES, type RepeatMode } from './alarm';
+
+export type RepeatRule = Pick<Alarm, 'repeat' | 'days'>;
+
+export const REPEAT_NAMES: Record<RepeatMode, string> = {
+  once: 'Once',
+  daily: 'Every day',
+  weekdays: 'Weekdays',
+  weekends: 'Weekends',
+  custom: 'Custom',
+};
+
+/** Returns the ISO weekdays on which the rule repeats, ascending. Empty for a one-time alarm. */
+export function getRepeatDays({ repeat, days }: RepeatRule): number[] {
+  switch (repeat) {
+    case 'once':
+      return [];
+    case 'daily':
+      return [...ALL_WEEKDAYS];
+    case 'weekdays':
+      return [1, 2, 3, 4, 5];
+    case 'weekends':
+      return [6, 7];
+    case 'custom':
+      return ALL_WEEKDAYS.filter((weekday) => days.includes(weekday));
+  }
+}
+
+/** Returns "Weekdays" or "Mon, Wed, Fri". Custom days that equal another mode take its name. */
+export function formatRepeatSummary(rule: RepeatRule, firstWeekday: number): string {
+  const days = getRepeatDays(rule);
+  const namedMode = REPEAT_MODES.find((repeat) => getRepeatDays({ repeat, days: [] }).join() === days.join());
+  if (namedMode) return REPEAT_NAMES[namedMode];
+
+  return listWeekdaysFrom(firstWeekday)
+    .filter((weekday) => days.includes(weekday))
+    .map((weekday) => getWeekdayName(weekday).slice(0, 3))
+    .join(', ');
+}
