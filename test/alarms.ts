@@ -50,7 +50,8 @@ export function buildAlarms(alarmCount: number, overrides: Partial<Alarm> = {}) 
 /** The ringing session of `alarm-1` on Monday 2027-01-11 at 07:00. */
 export function buildSession(overrides: Partial<RingSession> = {}): RingSession {
   const { alarmId = 'alarm-1', dueLocal = '2027-01-11T07:00' } = overrides;
-  return { ...createSession({ alarmId, dueLocal }, '', FREE_CHOICES), state: 'ringing', ...overrides };
+  const session = createSession({ alarmId, dueLocal }, '', FREE_CHOICES);
+  return { ...session, state: 'ringing', lastActiveAt: session.firedAt, ...overrides };
 }
 
 export function seedAlarms(device: FakeServices, alarms: Alarm[]) {
@@ -59,4 +60,9 @@ export function seedAlarms(device: FakeServices, alarms: Alarm[]) {
 
 export function seedSessions(device: FakeServices, sessions: RingSession[]) {
   seedRecords(device, RECENT_SESSIONS_COLLECTION, sessions);
+}
+
+/** Returns what the user hears, whether the system or the app plays it. Null is silence. */
+export function getAlarmPlayback(device: FakeServices) {
+  return device.scheduler.getPlayback() ?? device.ringtonePlayer.playback;
 }

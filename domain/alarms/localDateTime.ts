@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { type ClockTime, formatTime } from '../clockTime';
+import { type ClockTime, formatTime, toClockTime } from '../clockTime';
+import { toLocalDate } from '../localDate';
 
 /**
  * A wall-clock time with no zone, `YYYY-MM-DDTHH:mm`. It keeps the alarm's own hour and minute even where a
@@ -14,6 +15,10 @@ export const localDateTimeSchema = z.iso
 
 export function joinLocalDateTime(localDate: string, time: ClockTime): LocalDateTime {
   return `${localDate}T${formatTime(time, true)}`;
+}
+
+export function toLocalDateTime(instant: Date): LocalDateTime {
+  return joinLocalDateTime(toLocalDate(instant), toClockTime(instant));
 }
 
 export function getDatePart(dateTime: LocalDateTime): string {

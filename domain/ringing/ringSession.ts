@@ -20,8 +20,8 @@ export const archivedSessionSchema = sessionKeySchema.extend({
 export const ringSessionSchema = archivedSessionSchema.extend({
   ...paidChoicesSchema.shape,
   label: z.string(),
-  /** The latest time at which the session is known to have been open. */
-  lastActiveAt: z.iso.datetime(),
+  /** When the app last found the session open. Null if it never has. */
+  lastActiveAt: z.iso.datetime().nullable(),
   /** Whether the user has closed the notice of a missed session. */
   isAcknowledged: z.boolean(),
 });
@@ -35,19 +35,25 @@ export function getSessionId({ alarmId, dueLocal }: SessionKey): string {
   return `${alarmId}_${dueLocal.replace(/[-:]/g, '')}`;
 }
 
+export function toSessionKey({ alarmId, dueLocal }: SessionKey): SessionKey {
+  return { alarmId, dueLocal };
+}
+
+export function includesSession(keys: readonly SessionKey[], key: SessionKey): boolean {
+  return keys.some(({ alarmId, dueLocal }) => alarmId === key.alarmId && dueLocal === key.dueLocal);
+}
+
 export function createSession(key: SessionKey, label: string, choices: PaidChoices): RingSession {
-  const firedAt = toInstant(key.dueLocal).toISOString();
   return {
     id: getSessionId(key),
-    alarmId: key.alarmId,
-    dueLocal: key.dueLocal,
-    firedAt,
+    ...toSessionKey(key),
+    firedAt: toInstant(key.dueLocal).toISOString(),
     state: 'scheduled',
     reRingCount: 0,
     dismissedAt: null,
     label,
     ...choices,
-    lastActiveAt: firedAt,
+    lastActiveAt: null,
     isAcknowledged: false,
   };
 }

@@ -6,7 +6,7 @@ import { isTestSession } from './testSession';
 
 /** All open sessions as one ring: one sound, and one challenge at the strictest setting. */
 export interface Ringing extends PaidChoices {
-  /** Stays the same when another alarm joins. */
+  /** The id of the first session, so it stays the same when another alarm joins. */
   id: string;
   /** The due time of the first alarm. */
   time: ClockTime;

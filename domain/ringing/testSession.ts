@@ -1,10 +1,8 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { startOfSecond } from 'date-fns/startOfSecond';
 
-import { joinLocalDateTime } from '../alarms/localDateTime';
+import { toLocalDateTime } from '../alarms/localDateTime';
 import { FREE_CHOICES } from '../alarms/paidChoices';
-import { toClockTime } from '../clockTime';
-import { toLocalDate } from '../localDate';
 import { createSession, type RingSession, type SessionKey } from './ringSession';
 
 /** Long enough to lock the phone first. */
@@ -15,12 +13,8 @@ const TEST_ALARM_ID_PREFIX = 'test:';
 export function createTestSession(now: Date): RingSession {
   // A notification trigger has a resolution of one second.
   const dueAt = startOfSecond(addSeconds(now, TEST_ALARM_DELAY_SECONDS));
-  const firedAt = dueAt.toISOString();
-  const key = {
-    alarmId: `${TEST_ALARM_ID_PREFIX}${now.getTime()}`,
-    dueLocal: joinLocalDateTime(toLocalDate(dueAt), toClockTime(dueAt)),
-  };
-  return { ...createSession(key, 'Test alarm', FREE_CHOICES), firedAt, lastActiveAt: firedAt };
+  const key = { alarmId: `${TEST_ALARM_ID_PREFIX}${now.getTime()}`, dueLocal: toLocalDateTime(dueAt) };
+  return { ...createSession(key, 'Test alarm', FREE_CHOICES), firedAt: dueAt.toISOString() };
 }
 
 export function isTestSession({ alarmId }: SessionKey): boolean {

@@ -1,14 +1,11 @@
 import type { Alarm, AlarmDraft, DisabledReason } from '@/domain/alarms/alarm';
-import type { DraftErrors } from '@/domain/alarms/draft';
-import type { PaidFeature } from '@/domain/membership/featureAccess';
+import type { AlarmRejection } from '@/domain/alarms/alarmChanges';
 
 /** Only `saved` and `schedulingFailed` change anything. */
 export type AlarmOutcome =
   | { status: 'saved' }
-  | { status: 'invalid'; errors: DraftErrors }
-  /** A new alarm at the limit, or an attempt to save or enable an alarm with `isOverLimit`. */
-  | { status: 'limitReached' }
-  | { status: 'featureLocked'; feature: PaidFeature }
+  /** `invalid`, `limitReached` or `featureLocked`. */
+  | AlarmRejection
   | { status: 'ringing' }
   /** The alarm is stored disabled, with `disabledReason: 'schedulingFailed'`. */
   | { status: 'schedulingFailed' }
@@ -27,7 +24,7 @@ export interface AlarmsSlice {
   areDroppedAlertsAcknowledged: boolean;
   /** Android: the alarm volume is too low to wake someone. */
   isAlarmVolumeLow: boolean;
-  /** Reads the alarms and the recent sessions. */
+  /** Reads the alarms and the recent sessions. The settings and the entitlement must be loaded first. */
   loadAlarms: () => Promise<void>;
   /** Creates or replaces the alarm with `draft.id`, enables it and schedules it. */
   saveAlarm: (draft: AlarmDraft) => Promise<AlarmOutcome>;
@@ -36,7 +33,9 @@ export interface AlarmsSlice {
   acknowledgeAlarmNotice: (kind: AlarmNoticeKind) => Promise<void>;
   /**
    * Brings sessions, alarms and triggers into agreement with the clock, the scheduler and the entitlement.
-   * It is idempotent, and does nothing while the app is in the background.
+   * It is idempotent, and does nothing before `loadAlarms` or while the app is in the background.
    */
   reconcileAlarms: () => Promise<void>;
+  /** Reconciles on every scheduler event and every minute. Returns the function that unsubscribes. */
+  watchAlarms: () => () => void;
 }

@@ -1,0 +1,62 @@
+import { Mutex } from 'async-mutex';
+
+import type { SliceContext } from '../SliceContext';
+import { AlarmStorage } from './AlarmStorage';
+import { attemptTwice } from './attemptTwice';
+import { archiveOldSessions } from './sessionArchive';
+import { syncSessions } from './syncSessions';
+import { listTriggerIds, syncTriggers } from './syncTriggers';
+
+/** Runs one reconciliation at a time. Every change to alarms and triggers happens inside one. */
+export class AlarmReconciler {
+  readonly storage: AlarmStorage;
+  isLoaded = false;
+  private readonly mutex = new Mutex();
+
+  constructor(private readonly context: SliceContext) {
+    this.storage = new AlarmStorage(context);
+  }
+
+  async loadState(): Promise<void> {
+    await this.mutex.runExclusive(() => this.storage.loadState());
+    this.isLoaded = true;
+  }
+
+  reconcileState(): Promise<void> {
+    return this.applyChange(() => undefined);
+  }
+
+  /** Runs `change` once the sessions are current, so it sees an alarm that has just begun to ring. */
+  applyChange<T>(change: (now: Date) => T | Promise<T>): Promise<T> {
+    const { context, storage } = this;
+
+    return this.mutex.runExclusive(async () => {
+      if (!storage.isComplete) await storage.loadState();
+      await this.readSchedulerStatus();
+
+      // One time for both halves: an alarm that fell due between them would have no session and no trigger.
+      const now = context.services.clock.getNow();
+      await syncSessions(context, storage, now);
+      const knownIds = new Set(listTriggerIds(context.get().alarms));
+      const result = await change(now);
+      await syncTriggers(context, { areAlarmsComplete: storage.areAlarmsComplete, knownIds, now });
+
+      await archiveOldSessions(context);
+      await storage.writeState();
+      return result;
+    });
+  }
+
+  private async readSchedulerStatus(): Promise<void> {
+    const { get, set, services } = this.context;
+    const { scheduler } = services;
+
+    const [alarmMode, isVolumeLow] = await Promise.all([
+      attemptTwice(() => scheduler.capabilities()),
+      attemptTwice(() => scheduler.isVolumeLow()),
+    ]);
+    // iOS reports the media volume, which its system alarm does not use.
+    set({ isAlarmVolumeLow: scheduler.platform === 'android' && isVolumeLow === true });
+    if (alarmMode && alarmMode !== get().settings.alarmMode) await get().updateSettings({ alarmMode });
+  }
+}

@@ -1,0 +1,73 @@
+import isEqual from 'fast-deep-equal';
+
+import { formatAlertTitle } from '@/domain/alarms/triggers/trigger';
+import { applyAlarmLimit } from '@/domain/membership/downgrade';
+import { advanceAlarms } from '@/domain/ringing/dueOccurrences';
+import { reconcileSessions } from '@/domain/ringing/reconcileSessions';
+import { describeRinging } from '@/domain/ringing/ringing';
+import { includesSession, isSessionOpen, type SessionKey } from '@/domain/ringing/ringSession';
+
+import type { SliceContext } from '../SliceContext';
+import { getRingingAccess, isEntitlementReadable } from './alarmAccess';
+import { type AlarmStorage, setAlarms } from './AlarmStorage';
+import { attemptTwice } from './attemptTwice';
+import { keepIdentities } from './keepIdentities';
+
+/** Opens and ends sessions by the clock and the scheduler, then updates the alarms that they belong to. */
+export async function syncSessions(context: SliceContext, storage: AlarmStorage, now: Date): Promise<void> {
+  const { get, set, services } = context;
+  const snapshot = await attemptTwice(() => services.scheduler.getSnapshot());
+
+  // A dismissal does not wait for reconciliation, so no await may separate this read from the write.
+  const { alarms, recentSessions } = get();
+  const access = getRingingAccess(get(), now);
+  const { areAlarmsComplete } = storage;
+  const sessions = reconcileSessions({
+    alarms,
+    areAlarmsComplete,
+    sessions: recentSessions,
+    snapshot,
+    access,
+    now,
+  });
+  set({ recentSessions: keepIdentities(recentSessions, sessions) });
+
+  const advancedAlarms = advanceAlarms(alarms, sessions, now);
+  const canDowngrade = isEntitlementReadable(get()) && !sessions.some(isSessionOpen);
+  setAlarms(context, canDowngrade ? applyAlarmLimit(advancedAlarms, access.alarmLimit) : advancedAlarms);
+
+  await publishRinging(context);
+  await storage.writeState();
+  await syncReRing(context, snapshot?.openSessions ?? []);
+}
+
+async function publishRinging({ get, set, services }: SliceContext): Promise<void> {
+  if (get().ringing && !describeRinging(get().recentSessions)) {
+    await attemptTwice(() => services.lockScreen.setShowWhenLocked(false));
+  }
+
+  const ringing = describeRinging(get().recentSessions);
+  if (isEqual(ringing, get().ringing)) return;
+  set(
+    ringing?.id === get().ringing?.id ? { ringing } : { ringing, wakeResult: null, quietPeriodEndsAt: null },
+  );
+}
+
+/** Makes the scheduler ring for the open sessions and for no others. */
+async function syncReRing(
+  { get, services: { scheduler } }: SliceContext,
+  schedulerSessions: SessionKey[],
+): Promise<void> {
+  const { ringing, recentSessions, formats } = get();
+  const openSessions = recentSessions.filter(isSessionOpen);
+
+  if (ringing) {
+    const title = formatAlertTitle(ringing.time, ringing.labels.join(', '), formats.uses24HourClock);
+    await attemptTwice(() =>
+      scheduler.scheduleReRing(openSessions, { title, ringtoneId: ringing.ringtoneId }),
+    );
+  }
+
+  const staleSessions = schedulerSessions.filter((key) => !includesSession(openSessions, key));
+  if (staleSessions.length > 0) await attemptTwice(() => scheduler.completeSessions(staleSessions));
+}

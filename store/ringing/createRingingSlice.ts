@@ -1,0 +1,101 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+
+import { QUIET_PERIOD_MS, QUIET_VOLUME } from '@/domain/ringing/quietPeriod';
+import { describeRinging } from '@/domain/ringing/ringing';
+import { isSessionOpen } from '@/domain/ringing/ringSession';
+import { createTestSession, isTestSession } from '@/domain/ringing/testSession';
+import { type SessionEvent, transitionSession } from '@/domain/ringing/transition';
+import type { CapturedPhoto } from '@/services/CapturedPhoto';
+
+import type { AlarmReconciler } from '../alarms/AlarmReconciler';
+import { attemptTwice } from '../alarms/attemptTwice';
+import { readMissedDates } from '../alarms/sessionArchive';
+import type { SliceContext } from '../SliceContext';
+import type { RingingSlice, WakeResult } from './RingingSlice';
+
+export function createRingingSlice(context: SliceContext, reconciler: AlarmReconciler): RingingSlice {
+  const { get, set, services } = context;
+  const { clock, lockScreen, ringtonePlayer, scheduler } = services;
+
+  /** Stops the sound at once, without waiting for storage or for a running reconciliation. */
+  async function endOpenSessions(event: SessionEvent): Promise<void> {
+    const { recentSessions } = get();
+    set({ recentSessions: recentSessions.map((session) => transitionSession(session, event)) });
+    ringtonePlayer.stopRingtone();
+    await attemptTwice(() => scheduler.completeSessions(recentSessions.filter(isSessionOpen)));
+  }
+
+  async function dismissWithPhoto(photo: CapturedPhoto, sessionId: string, label: string): Promise<void> {
+    const pendingResult: WakeResult = { status: 'saving' };
+    set({ ringing: null, wakeResult: pendingResult, quietPeriodEndsAt: null });
+    await endOpenSessions({ type: 'holdCompleted', completedAt: clock.getNow() });
+
+    const reconciliation = reconciler.reconcileState();
+    const savedPhoto = await get().addPhoto({ photo, sessionId, label });
+    // The user may have closed the result meanwhile, or another alarm may have replaced it.
+    if (get().wakeResult === pendingResult) {
+      set({ wakeResult: savedPhoto ? { status: 'saved', photo: savedPhoto } : { status: 'failed' } });
+    }
+    await reconciliation;
+  }
+
+  async function dismissTestAlarm(): Promise<void> {
+    await endOpenSessions({ type: 'holdCompleted', completedAt: clock.getNow() });
+    await reconciler.reconcileState();
+    get().showToast('success', 'The test alarm worked. Nothing was saved.');
+  }
+
+  return {
+    recentSessions: [],
+    ringing: null,
+    wakeResult: null,
+    quietPeriodEndsAt: null,
+
+    dismissRinging: async (photo) => {
+      const openSessions = get().recentSessions.filter(isSessionOpen);
+      const wakeUp = describeRinging(openSessions.filter((session) => !isTestSession(session)));
+
+      if (wakeUp) await dismissWithPhoto(photo, wakeUp.id, wakeUp.labels.join(', '));
+      else if (openSessions.length > 0) await dismissTestAlarm();
+    },
+
+    abandonRinging: async () => {
+      if (!get().ringing) return;
+      await endOpenSessions({ type: 'abandoned' });
+      await reconciler.reconcileState();
+    },
+
+    closeWakeResult: async () => {
+      if (!get().wakeResult) return;
+      await attemptTwice(() => lockScreen.setShowWhenLocked(false));
+      set({ wakeResult: null });
+    },
+
+    startQuietPeriod: () => {
+      if (!get().ringing || get().quietPeriodEndsAt) return;
+      set({ quietPeriodEndsAt: addMilliseconds(clock.getNow(), QUIET_PERIOD_MS) });
+      void attemptTwice(() => scheduler.lowerVolume(QUIET_VOLUME, QUIET_PERIOD_MS));
+    },
+
+    scheduleTestAlarm: async () => {
+      // Without the permission, scheduling a notification succeeds but nothing is delivered.
+      const { settings, permissions } = get();
+      if (settings.alarmMode === 'notification' && permissions.notifications !== 'granted') {
+        return 'schedulingFailed';
+      }
+
+      const isAdded = await reconciler.applyChange((now) => {
+        if (get().ringing) return false;
+        const otherSessions = get().recentSessions.filter((session) => !isTestSession(session));
+        set({ recentSessions: [...otherSessions, createTestSession(now)] });
+        return true;
+      });
+      if (!isAdded) return 'ringing';
+      return get().recentSessions.some(isTestSession) ? 'scheduled' : 'schedulingFailed';
+    },
+
+    requestUnlock: () => lockScreen.requestUnlock().catch(() => false),
+
+    readMissedDates: (month) => readMissedDates(context, month),
+  };
+}
