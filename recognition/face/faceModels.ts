@@ -1,0 +1,54 @@
+import { getFaceCrop } from './faceGeometry';
+import { Detector, type DetectorConfig } from '../inference/Detector';
+import { Landmarker, type LandmarkerConfig } from '../inference/Landmarker';
+import type { Models } from '../inference/Model';
+import { type InputFormat, RegionModel } from '../inference/RegionModel';
+
+const DETECTOR_CONFIG: DetectorConfig = {
+  input: {
+    size: 128,
+    channelMeans: [127.5, 127.5, 127.5],
+    divisor: 127.5,
+    border: 'black',
+    meteringScale: 0.5,
+  },
+  anchorGrids: [
+    { cellsPerAxis: 16, anchorsPerCell: 2 },
+    { cellsPerAxis: 8, anchorsPerCell: 6 },
+  ],
+  boxOutputName: 'regressors',
+  logitOutputName: 'classificators',
+  minScore: 0.5,
+};
+
+const LANDMARKER_CONFIG: LandmarkerConfig = {
+  input: { size: 192, channelMeans: [0, 0, 0], divisor: 255, border: 'black', meteringScale: 0.5 },
+  landmarkOutputName: 'conv2d_21',
+  presenceOutputName: 'conv2d_31',
+  // This output is a logit, so 0 is a probability of 0.5.
+  minPresence: 0,
+  getCropRegion: getFaceCrop,
+  cropTolerance: { offset: 0.08, size: 0.15, rotationDegrees: 8 },
+};
+
+const EMBEDDING_INPUT: InputFormat = {
+  size: 150,
+  channelMeans: [122.782, 117.001, 104.298],
+  divisor: 256,
+  border: 'black',
+  meteringScale: 0.5,
+};
+
+export interface FaceModels {
+  detector: Pick<Detector, 'detectObjects'>;
+  landmarker: Pick<Landmarker, 'findLandmarks'>;
+  embedder: Pick<RegionModel, 'run'>;
+}
+
+export function createFaceModels(models: Models): FaceModels {
+  return {
+    detector: new Detector(models.faceDetector, DETECTOR_CONFIG),
+    landmarker: new Landmarker(models.faceLandmarks, LANDMARKER_CONFIG),
+    embedder: new RegionModel(models.faceEmbedding, EMBEDDING_INPUT),
+  };
+}

@@ -1,0 +1,44 @@
+import { getHandCrop } from './handGeometry';
+import { Detector, type DetectorConfig } from '../inference/Detector';
+import { Landmarker, type LandmarkerConfig } from '../inference/Landmarker';
+import type { Models } from '../inference/Model';
+
+const DETECTOR_CONFIG: DetectorConfig = {
+  input: {
+    size: 192,
+    channelMeans: [0, 0, 0],
+    divisor: 255,
+    border: 'black',
+    meteringScale: 1,
+    denoiseBelowBrightness: 65,
+  },
+  anchorGrids: [
+    { cellsPerAxis: 24, anchorsPerCell: 2 },
+    { cellsPerAxis: 12, anchorsPerCell: 6 },
+  ],
+  boxOutputName: 'Identity',
+  logitOutputName: 'Identity_1',
+  // The landmark model rejects false palms, so a low score costs only time.
+  minScore: 0.2,
+};
+
+const LANDMARKER_CONFIG: LandmarkerConfig = {
+  input: { size: 224, channelMeans: [0, 0, 0], divisor: 255, border: 'replicate', meteringScale: 0.5 },
+  landmarkOutputName: 'Identity',
+  presenceOutputName: 'Identity_1',
+  minPresence: 0.5,
+  getCropRegion: getHandCrop,
+  cropTolerance: { offset: 0.1, size: 0.25, rotationDegrees: 20 },
+};
+
+export interface HandModels {
+  detector: Pick<Detector, 'detectObjects'>;
+  landmarker: Pick<Landmarker, 'findLandmarks'>;
+}
+
+export function createHandModels(models: Models): HandModels {
+  return {
+    detector: new Detector(models.palmDetector, DETECTOR_CONFIG),
+    landmarker: new Landmarker(models.handLandmarks, LANDMARKER_CONFIG),
+  };
+}

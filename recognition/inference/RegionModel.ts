@@ -1,0 +1,36 @@
+import type { Model, ModelOutputs } from './Model';
+import { measureExposure } from '../image/exposure';
+import { type Region, scaleRegion } from '../image/geometry';
+import type { RgbaImage } from '../image/RgbaImage';
+import { blurTensor, CHANNEL_COUNT, sampleRegion, type TensorFormat } from '../image/tensor';
+
+export interface InputFormat extends TensorFormat {
+  /** The central fraction of the region's side on which exposure is measured. */
+  meteringScale: number;
+  /** Input darker than this mean channel value is blurred to suppress sensor noise. Default: never. */
+  denoiseBelowBrightness?: number;
+}
+
+/** Runs a model on a region of an image, reusing its input buffers. Calls must not overlap. */
+export class RegionModel {
+  private readonly input: Float32Array<ArrayBuffer>;
+  private blurScratch?: Float32Array;
+
+  constructor(
+    private readonly model: Model,
+    private readonly format: InputFormat,
+  ) {
+    this.input = new Float32Array(format.size * format.size * CHANNEL_COUNT);
+  }
+
+  run(image: RgbaImage, region: Region): Promise<ModelOutputs> {
+    const { size, meteringScale, denoiseBelowBrightness = 0 } = this.format;
+    const { brightness, gain } = measureExposure(image, scaleRegion(region, meteringScale));
+    sampleRegion(image, region, gain, this.format, this.input);
+    if (brightness < denoiseBelowBrightness) {
+      this.blurScratch ??= new Float32Array(this.input.length);
+      blurTensor(this.input, size, this.blurScratch);
+    }
+    return this.model.run(this.input);
+  }
+}
