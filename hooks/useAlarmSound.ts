@@ -52,6 +52,7 @@ export function useAlarmSound(): void {
   }, [isQuiet, ringtoneId]);
 }
 
+/** Reads the sessions and not `ringing`, which outlasts them until the app is behind the lock screen. */
 function selectForegroundRingtoneId({ isForeground, recentSessions }: AppState): number | undefined {
   return isForeground ? recentSessions.find(isSessionOpen)?.ringtoneId : undefined;
 }
