@@ -44,6 +44,8 @@ export function createStorageSlice({ get, set, repository }: SliceContext): Stor
       await get().attemptWrite(() =>
         Promise.all(entries.map(({ collection }) => repository.quarantineInvalidRecords(collection))),
       );
+      // Without a valid settings record, the reload would look like a first launch.
+      await get().updateSettings({ onboardingDone: true });
       await get().loadApp();
     },
   };
