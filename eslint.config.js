@@ -81,7 +81,6 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Import date-fns/<function>: the root bundles every function.' },
-        { name: '@expo/vector-icons', message: 'Use components/ui/Icon: the root bundles every icon font.' },
       ],
       'no-restricted-properties': [
         'error',

@@ -1,0 +1,3 @@
+import { buildIllustrations } from './buildIllustrations';
+
+void buildIllustrations();
