@@ -19,6 +19,8 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['**/__tests__/**/*.test.ts'],
       testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
+      // LiteRT.js, which runs the real models, is ESM-only.
+      transformIgnorePatterns: ['/node_modules/(?!@litertjs/[^/]+/dist/)'],
     },
     {
       ...sharedConfig,
@@ -28,9 +30,9 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.ts'],
-      // react-native-paper-dates depends on the ESM-only color, color-string, color-convert and color-name.
+      // uuid and the color packages behind react-native-paper-dates resolve to ESM builds.
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(color|'),
+        pattern.replace('(?!(', '(?!(color|uuid|'),
       ),
     },
   ],

@@ -2,11 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/Services';
 
+import { AlarmReconciler } from './alarms/AlarmReconciler';
+import { createAlarmsSlice } from './alarms/createAlarmsSlice';
 import type { AppState } from './AppState';
 import { createLifecycleSlice } from './lifecycleSlice';
 import { createMembershipSlice } from './membershipSlice';
 import { createPermissionsSlice } from './permissionsSlice';
 import { Repository } from './persistence/Repository';
+import { createRingingSlice } from './ringing/createRingingSlice';
 import { createSettingsSlice } from './settingsSlice';
 import { createStorageSlice } from './storageSlice';
 import { createToastSlice } from './toastSlice';
@@ -19,11 +22,14 @@ export function createAppStore(services: Services): AppStore {
       get().setStorageProblem(collection, problem),
     );
     const context = { get, set, services, repository };
+    const reconciler = new AlarmReconciler(context);
 
     return {
+      ...createAlarmsSlice(context, reconciler),
       ...createLifecycleSlice(context),
       ...createMembershipSlice(context),
       ...createPermissionsSlice(context),
+      ...createRingingSlice(context, reconciler),
       ...createSettingsSlice(context),
       ...createStorageSlice(context),
       ...createToastSlice(context),

@@ -42,6 +42,7 @@ export function createLifecycleSlice({ get, set, services }: SliceContext): Life
       const subscriptions = [
         lifecycle.subscribe(handleLifecycleChange),
         clock.subscribeToMinutes(handleMinuteChange),
+        get().watchAlarms(),
       ];
       void get().loadApp();
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -49,6 +50,8 @@ export function createLifecycleSlice({ get, set, services }: SliceContext): Life
 
     loadApp: async () => {
       await Promise.all([get().loadSettings(), get().loadEntitlement()]);
+      // Loading the alarms enables reconciliation, which must never see an unloaded entitlement.
+      await get().loadAlarms();
       await get().refreshApp();
       set({ isLoaded: true });
     },
@@ -60,6 +63,7 @@ export function createLifecycleSlice({ get, set, services }: SliceContext): Life
         isForeground: lifecycle.isForeground(),
       });
       await get().loadPermissions();
+      await get().reconcileAlarms();
     },
   };
 }

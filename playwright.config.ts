@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const BASE_URL = 'http://localhost:8081';
+
+export default defineConfig({
+  projects: [
+    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'screens', testDir: 'e2e/screens' },
+  ],
+  fullyParallel: true,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: BASE_URL,
+    locale: 'en-GB',
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: process.env.SCREENSHOT_DIR ? 2 : 1,
+    actionTimeout: 20_000,
+    launchOptions: {
+      executablePath: which.sync(String(process.env.CHROMIUM_PATH ?? 'chromium')),
+      args: ['--disable-quic'],
+    },
+  },
+  webServer: {
+    command: 'npm run dev',
+    url: BASE_URL,
+    timeout: 300_000,
+    reuseExistingServer: !process.env.CI,
+  },
+});
