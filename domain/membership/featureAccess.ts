@@ -1,6 +1,5 @@
-import { addDays } from 'date-fns/addDays';
-
 import type { Entitlement, Tier } from './entitlement';
+import { getPlanStatus } from './planStatus';
 
 export interface FeatureAccess {
   tier: Tier;
@@ -14,8 +13,6 @@ export interface FeatureAccess {
 }
 
 export type PaidFeature = Exclude<keyof FeatureAccess, 'tier'>;
-
-const RENEWAL_GRACE_DAYS = 7;
 
 const FREE_ACCESS: FeatureAccess = {
   tier: 'free',
@@ -53,14 +50,9 @@ export const ACCESS_BY_TIER: Record<Tier, FeatureAccess> = {
 
 /** Returns one shared object per tier, so the result can be compared by identity. */
 export function getFeatureAccess(entitlement: Entitlement, now: Date): FeatureAccess {
-  return hasLapsed(entitlement, now) ? FREE_ACCESS : ACCESS_BY_TIER[entitlement.tier];
+  return getPlanStatus(entitlement, now).state === 'expired' ? FREE_ACCESS : ACCESS_BY_TIER[entitlement.tier];
 }
 
-function hasLapsed({ expiresAt, lastChecked }: Entitlement, now: Date): boolean {
-  if (expiresAt === null) return false;
-
-  const expiry = new Date(expiresAt);
-  // Until the store has answered after the expiry, the subscription may have renewed.
-  const isExpiryConfirmed = lastChecked !== null && new Date(lastChecked) >= expiry;
-  return now >= (isExpiryConfirmed ? expiry : addDays(expiry, RENEWAL_GRACE_DAYS));
+export function unlocksFeature(tier: Tier, feature: PaidFeature): boolean {
+  return ACCESS_BY_TIER[tier][feature] !== FREE_ACCESS[feature];
 }
