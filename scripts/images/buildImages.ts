@@ -1,3 +1,4 @@
+import { buildIcons } from './buildIcons';
 import { buildIllustrations } from './buildIllustrations';
 
-void buildIllustrations();
+void buildIllustrations().then(buildIcons);
