@@ -1,0 +1,161 @@
+import { Mutex } from 'async-mutex';
+
+import { addLocalDays, toMonth } from '@/domain/localDate';
+import { replaceMonthDates } from '@/domain/photos/dateRanges';
+import {
+  listFilePaths,
+  listPhotoDates,
+  ORIGINAL_MAX_WIDTH_PX,
+  THUMBNAIL_WIDTH_PX,
+  type WakePhoto,
+} from '@/domain/photos/wakePhoto';
+import type { CapturedPhoto } from '@/services/CapturedPhoto';
+
+import type { ReadResult } from '../persistence/Repository';
+import type { SliceContext } from '../SliceContext';
+import { getPhotoCollection, PHOTO_INDEX_COLLECTION, PHOTO_KEY_PREFIX } from './collections';
+
+/**
+ * Keeps the photo files, the monthly records and the index consistent across failures and crashes:
+ *
+ * 1. A file is written before its record and deleted after it, so a record never lacks its files.
+ * 2. The stored index is removed before each change, and written again once no orphan file is left.
+ * 3. A launch that finds no index therefore repairs every month. Any other launch trusts the index.
+ */
+export class PhotoArchive {
+  private readonly mutex = new Mutex();
+  /** False while some month may have an orphan file or be missing from `photoRanges`. */
+  private isConsistent = false;
+
+  constructor(private readonly context: SliceContext) {}
+
+  /** Never rejects. */
+  loadIndex(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const index = (await this.context.repository.readRecords(PHOTO_INDEX_COLLECTION)).records.at(0);
+      this.isConsistent = index !== undefined;
+      if (index) this.context.set({ photoRanges: index.ranges });
+    });
+  }
+
+  /** Rejects if the month cannot be read. */
+  async loadMonth(month: string): Promise<void> {
+    await this.mutex.runExclusive(() => this.readMonth(month));
+  }
+
+  async rebuildMissingIndex(): Promise<void> {
+    if (!this.isConsistent) await this.applyChange([], () => Promise.resolve());
+  }
+
+  /** Resolves to the stored record, which is an earlier one if `photo.sessionId` already has a photo. */
+  addPhoto(photo: WakePhoto, capture: CapturedPhoto): Promise<WakePhoto> {
+    const { photoFiles } = this.context.services;
+    const month = toMonth(photo.date);
+
+    return this.applyChange([month], async () => {
+      const existingPhoto = await this.findSessionPhoto(photo);
+      if (existingPhoto) return existingPhoto;
+
+      await photoFiles.importFile(await capture.exportJpeg(ORIGINAL_MAX_WIDTH_PX), photo.filePath);
+      await photoFiles.importFile(await capture.exportJpeg(THUMBNAIL_WIDTH_PX), photo.thumbnailPath);
+      await this.updateMonth(month, (photos) => [...photos, photo]);
+      return photo;
+    });
+  }
+
+  deletePhoto(photo: WakePhoto): Promise<void> {
+    const { photoFiles } = this.context.services;
+    const month = toMonth(photo.date);
+
+    return this.applyChange([month], async () => {
+      await this.updateMonth(month, (photos) => photos.filter(({ id }) => id !== photo.id));
+      // A file may be missing already. One that cannot be deleted now is an orphan for the repair.
+      await Promise.allSettled(listFilePaths(photo).map((path) => photoFiles.deleteFile(path)));
+    });
+  }
+
+  /** Also erases the months that cannot be read. */
+  eraseAllPhotos(): Promise<void> {
+    const { repository, services } = this.context;
+
+    return this.applyChange([], async () => {
+      this.isConsistent = false;
+      for (const month of await this.listMonths()) {
+        await repository.removeCollection(getPhotoCollection(month));
+        this.publishMonth(month, []);
+      }
+      await services.photoFiles.deleteAllFiles();
+    });
+  }
+
+  private applyChange<T>(changedMonths: string[], change: () => Promise<T>): Promise<T> {
+    return this.mutex.runExclusive(async () => {
+      await this.context.repository.removeCollection(PHOTO_INDEX_COLLECTION);
+      try {
+        return await change();
+      } finally {
+        // A failed repair leaves the index absent, so the next change or launch repeats it.
+        await this.repairMonths(changedMonths).catch(() => undefined);
+      }
+    });
+  }
+
+  private async repairMonths(changedMonths: string[]): Promise<void> {
+    const { get, repository } = this.context;
+    const months = this.isConsistent ? changedMonths : await this.listMonths();
+
+    this.isConsistent = true;
+    for (const month of months) {
+      await this.deleteOrphanFiles(month).catch(() => (this.isConsistent = false));
+    }
+    if (this.isConsistent) {
+      await repository.updateRecords(PHOTO_INDEX_COLLECTION, () => [{ ranges: get().photoRanges }]);
+    }
+  }
+
+  private async deleteOrphanFiles(month: string): Promise<void> {
+    const { photoFiles } = this.context.services;
+    const { records, problem, hasQuarantinedEntries } = await this.readMonth(month);
+    // An invalid entry may refer to any file of the month.
+    if (problem !== null || hasQuarantinedEntries) return;
+
+    const referencedPaths = new Set(records.flatMap(listFilePaths));
+    for (const path of await photoFiles.listFiles(month)) {
+      if (!referencedPaths.has(path)) await photoFiles.deleteFile(path);
+    }
+  }
+
+  /** A session that rings across midnight may have its photo in the previous month. */
+  private async findSessionPhoto({ date, sessionId }: WakePhoto): Promise<WakePhoto | undefined> {
+    const months = new Set([addLocalDays(date, -1), date].map(toMonth));
+    const results = await Promise.all([...months].map((month) => this.readMonth(month)));
+    return results.flatMap(({ records }) => records).find((photo) => photo.sessionId === sessionId);
+  }
+
+  private async listMonths(): Promise<string[]> {
+    const { repository, services } = this.context;
+    const keys = await repository.listKeys(PHOTO_KEY_PREFIX);
+    const directoryNames = await services.photoFiles.listDirectories();
+    return [...new Set([...keys.map((key) => key.slice(PHOTO_KEY_PREFIX.length)), ...directoryNames])];
+  }
+
+  private async readMonth(month: string): Promise<ReadResult<WakePhoto>> {
+    const result = await this.context.repository.readRecords(getPhotoCollection(month));
+    if (result.problem === 'readFailed' || result.problem === 'newerVersion') {
+      throw new Error(`Cannot read the photo records of month ${month}: ${result.problem}`);
+    }
+    this.publishMonth(month, result.records);
+    return result;
+  }
+
+  private async updateMonth(month: string, update: (photos: WakePhoto[]) => WakePhoto[]): Promise<void> {
+    this.publishMonth(month, await this.context.repository.updateRecords(getPhotoCollection(month), update));
+  }
+
+  private publishMonth(month: string, photos: WakePhoto[]): void {
+    this.context.set(({ photosByMonth, photoRanges }) => ({
+      photosByMonth: { ...photosByMonth, [month]: photos },
+      photoRanges: replaceMonthDates(photoRanges, month, listPhotoDates(photos)),
+    }));
+  }
+}
