@@ -20,7 +20,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: {
       executablePath: which.sync(String(process.env.CHROMIUM_PATH ?? 'chromium')),
-      args: ['--disable-quic'],
+      // With no capture device, a test never opens the developer's webcam.
+      args: ['--disable-quic', '--use-fake-device-for-media-stream=device-count=0'],
     },
   },
   webServer: {

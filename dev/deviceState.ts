@@ -1,39 +1,41 @@
-import type { DeviceFormats } from '@/services/Localization';
-import type { PermissionStatus, PermissionStatuses } from '@/services/Permissions';
-
 import type { FakeServices } from './FakeServices';
 
 export const DEVICE_STATE_KEY = 'dev:device';
 
-type StatefulFakes = Pick<FakeServices, 'clock' | 'localization' | 'permissions' | 'scheduler'>;
+type StatefulFakes = Pick<FakeServices, 'billing' | 'clock' | 'localization' | 'permissions' | 'scheduler'>;
 
 /** What a phone's operating system and store account keep while the app is not running. */
 interface DeviceState {
   clockOffsetMs: number;
-  formats: DeviceFormats;
-  permissionStatuses: PermissionStatuses;
-  promptAnswer: PermissionStatus;
+  billing: Pick<FakeServices['billing'], 'outcome' | 'membership' | 'hasReceipt'>;
+  localization: Pick<FakeServices['localization'], 'formats'>;
+  permissions: Pick<FakeServices['permissions'], 'statuses' | 'promptAnswer'>;
   scheduler: string;
 }
 
-export function serializeDeviceState({ clock, localization, permissions, scheduler }: StatefulFakes): string {
-  return JSON.stringify({
+export function serializeDeviceState({
+  billing,
+  clock,
+  localization,
+  permissions,
+  scheduler,
+}: StatefulFakes): string {
+  const state: DeviceState = {
     clockOffsetMs: clock.getNow().getTime() - Date.now(),
-    formats: localization.formats,
-    permissionStatuses: permissions.statuses,
-    promptAnswer: permissions.promptAnswer,
+    billing: { outcome: billing.outcome, membership: billing.membership, hasReceipt: billing.hasReceipt },
+    localization: { formats: localization.formats },
+    permissions: { statuses: permissions.statuses, promptAnswer: permissions.promptAnswer },
     scheduler: scheduler.exportState(),
-  } satisfies DeviceState);
+  };
+  return JSON.stringify(state);
 }
 
-export function restoreDeviceState(
-  { clock, localization, permissions, scheduler }: StatefulFakes,
-  json: string,
-): void {
+export function restoreDeviceState(device: StatefulFakes, json: string): void {
   const state = JSON.parse(json) as DeviceState;
-  clock.setTime(new Date(Date.now() + state.clockOffsetMs));
-  localization.formats = state.formats;
-  permissions.statuses = state.permissionStatuses;
-  permissions.promptAnswer = state.promptAnswer;
-  scheduler.restoreState(state.scheduler);
+  device.clock.setTime(new Date(Date.now() + state.clockOffsetMs));
+  Object.assign(device.billing, state.billing);
+  Object.assign(device.localization, state.localization);
+  Object.assign(device.permissions, state.permissions);
+  // Last, because it fires the triggers that are due by the restored clock.
+  device.scheduler.restoreState(state.scheduler);
 }

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
 
-import type { Services } from '@/services/Services';
+import type { CoreServices } from '@/services/Services';
 
 import type { AppState } from './AppState';
 import type { Repository } from './persistence/Repository';
@@ -9,6 +9,6 @@ import type { Repository } from './persistence/Repository';
 export interface SliceContext {
   get: StoreApi<AppState>['getState'];
   set: StoreApi<AppState>['setState'];
-  services: Services;
+  services: CoreServices;
   repository: Repository;
 }

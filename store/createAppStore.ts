@@ -1,14 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Services } from '@/services/Services';
+import type { CoreServices } from '@/services/Services';
 
 import { AlarmReconciler } from './alarms/AlarmReconciler';
 import { createAlarmsSlice } from './alarms/createAlarmsSlice';
 import type { AppState } from './AppState';
+import { createEditorSlice } from './editorSlice';
+import { createFaceSlice } from './faceSlice';
 import { createLifecycleSlice } from './lifecycleSlice';
 import { createMembershipSlice } from './membershipSlice';
 import { createPermissionsSlice } from './permissionsSlice';
 import { Repository } from './persistence/Repository';
+import { createAlbumSlice } from './photos/albumSlice';
+import { createPhotosSlice } from './photos/photosSlice';
 import { createRingingSlice } from './ringing/createRingingSlice';
 import { createSettingsSlice } from './settingsSlice';
 import { createStorageSlice } from './storageSlice';
@@ -16,7 +20,7 @@ import { createToastSlice } from './toastSlice';
 
 export type AppStore = StoreApi<AppState>;
 
-export function createAppStore(services: Services): AppStore {
+export function createAppStore(services: CoreServices): AppStore {
   return createStore<AppState>((set, get) => {
     const repository = new Repository(services.storage, (collection, problem) =>
       get().setStorageProblem(collection, problem),
@@ -26,9 +30,13 @@ export function createAppStore(services: Services): AppStore {
 
     return {
       ...createAlarmsSlice(context, reconciler),
+      ...createAlbumSlice(context),
+      ...createEditorSlice(context),
+      ...createFaceSlice(context),
       ...createLifecycleSlice(context),
       ...createMembershipSlice(context),
       ...createPermissionsSlice(context),
+      ...createPhotosSlice(context),
       ...createRingingSlice(context, reconciler),
       ...createSettingsSlice(context),
       ...createStorageSlice(context),

@@ -49,7 +49,12 @@ export function createLifecycleSlice({ get, set, services }: SliceContext): Life
     },
 
     loadApp: async () => {
-      await Promise.all([get().loadSettings(), get().loadEntitlement()]);
+      await Promise.all([
+        get().loadSettings(),
+        get().loadEntitlement(),
+        get().loadFaceProfile(),
+        get().loadPhotos(),
+      ]);
       // Loading the alarms enables reconciliation, which must never see an unloaded entitlement.
       await get().loadAlarms();
       await get().refreshApp();
@@ -64,6 +69,8 @@ export function createLifecycleSlice({ get, set, services }: SliceContext): Life
       });
       await get().loadPermissions();
       await get().reconcileAlarms();
+      // Not awaited: the store can take seconds to answer.
+      void get().refreshEntitlement();
     },
   };
 }

@@ -1,7 +1,8 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, type RenderOptions, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
-import type { Services } from '@/services/Services';
+import { createFakeCameraPreview } from '@/dev/camera/createFakeCameraPreview';
+import type { FakeServices } from '@/dev/FakeServices';
 
 /** Advances Jest's fake timers and settles the promises and renders that follow. */
 export async function advanceTime(durationMs = 0) {
@@ -9,12 +10,12 @@ export async function advanceTime(durationMs = 0) {
 }
 
 /** Launches the whole app on a device from `createDevice`. */
-export async function renderApp(device: Services) {
-  render(<App services={device} />);
+export async function renderApp(device: FakeServices, options?: RenderOptions) {
+  render(<App services={{ ...device, CameraPreview: createFakeCameraPreview(device.camera) }} />, options);
   await advanceTime();
 }
 
-export async function restartApp(device: Services) {
+export async function restartApp(device: FakeServices) {
   screen.unmount();
   await renderApp(device);
 }

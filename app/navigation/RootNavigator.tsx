@@ -25,6 +25,9 @@ type Flow = 'ringing' | 'photoResult' | 'onboarding' | 'main';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** A native modal would cover dialogs and toasts, so these screens are pushed and only look modal. */
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
 function selectFlow(state: AppState): Flow {
   if (state.ringing) return 'ringing';
   if (state.wakeResult) return 'photoResult';
@@ -53,12 +56,17 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="FrameChooser" component={FrameChooserScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
-            <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
-              <Stack.Screen name="AlarmEditor" component={AlarmEditorScreen} />
-              <Stack.Screen name="Practice" component={PracticeScreen} />
-              <Stack.Screen name="Membership" component={MembershipScreen} />
-            </Stack.Group>
+            <Stack.Screen name="AlarmEditor" component={AlarmEditorScreen} options={MODAL_OPTIONS} />
+            <Stack.Screen name="Practice" component={PracticeScreen} options={MODAL_OPTIONS} />
           </>
+        )}
+        {(flow === 'main' || flow === 'photoResult') && (
+          <Stack.Screen
+            name="Membership"
+            navigationKey={flow}
+            component={MembershipScreen}
+            options={MODAL_OPTIONS}
+          />
         )}
       </Stack.Navigator>
     </NavigationContainer>

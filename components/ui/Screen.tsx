@@ -45,6 +45,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            tabIndex={hasOverflow ? 0 : undefined}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

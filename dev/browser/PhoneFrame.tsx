@@ -10,9 +10,11 @@ interface PhoneFrameProps {
   children: ReactNode;
 }
 
+export const STATUS_BAR_HEIGHT = 20;
+
 const NOTCHED_MIN_HEIGHT = 780;
 const NOTCHED_INSETS: EdgeInsets = { top: 47, bottom: 24, left: 0, right: 0 };
-const STATUS_BAR_INSETS: EdgeInsets = { top: 20, bottom: 0, left: 0, right: 0 };
+const STATUS_BAR_INSETS: EdgeInsets = { top: STATUS_BAR_HEIGHT, bottom: 0, left: 0, right: 0 };
 
 /** Gives the app the size and the safe areas of a phone. */
 export function PhoneFrame({ width, height, hasBezel, children }: PhoneFrameProps): ReactElement {

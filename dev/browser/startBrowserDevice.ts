@@ -1,3 +1,7 @@
+import { DeviceRingtonePlayer } from '@/services/device/DeviceRingtonePlayer';
+import * as Audio from 'expo-audio';
+
+import { detectCameraMode } from './cameraMode';
 import { DEVICE_STATE_KEY, restoreDeviceState, serializeDeviceState } from '../deviceState';
 import { BrowserServices } from './BrowserServices';
 
@@ -8,11 +12,14 @@ declare global {
   }
 }
 
+const SOUND_POLL_INTERVAL_MS = 250;
+
 const saveOnExit = new AbortController();
 
 /** Creates the simulated phone. Its state outlives the page, so a reload acts as an app restart. */
-export function startBrowserDevice(): Promise<BrowserServices> {
-  const device = new BrowserServices();
+export async function startBrowserDevice(): Promise<BrowserServices> {
+  const device = new BrowserServices(await detectCameraMode());
+  await device.photoFiles.loadFiles();
 
   const savedState = localStorage.getItem(DEVICE_STATE_KEY);
   if (savedState === null) applyFirstLaunchState(device);
@@ -27,16 +34,30 @@ export function startBrowserDevice(): Promise<BrowserServices> {
     if (document.hidden) device.lifecycle.enterBackground();
     else device.lifecycle.enterForeground();
   });
+  startSystemSound(device);
 
   window.device = device;
-  return Promise.resolve(device);
+  return device;
 }
 
 /** Returns to a fresh install on a new phone. */
-export function resetBrowserDevice(): void {
+export async function resetBrowserDevice({ photoFiles }: BrowserServices): Promise<void> {
+  await photoFiles.deleteAllFiles();
   saveOnExit.abort();
   localStorage.clear();
   location.reload();
+}
+
+/** Makes audible what the simulated operating system plays. */
+function startSystemSound({ scheduler }: BrowserServices): void {
+  const player = new DeviceRingtonePlayer(Audio);
+
+  setInterval(() => {
+    // Browsers refuse to play before the first click on the page.
+    const playback = navigator.userActivation.hasBeenActive ? scheduler.getPlayback() : null;
+    if (playback) void player.playRingtone(playback.ringtoneId, playback.volume);
+    else player.stopRingtone();
+  }, SOUND_POLL_INTERVAL_MS);
 }
 
 function applyFirstLaunchState({ permissions, localization }: BrowserServices): void {

@@ -5,6 +5,7 @@ const LIBRARY_MESSAGES = [
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props are deprecated/,
   /`useNativeDriver` is not supported/,
+  /BackHandler is not supported on web/,
   /Failed to create default WebGPU device/,
   /^(INFO|WARNING): (\[\w+\.cc:\d+\]|Created TensorFlow Lite)/,
 ];

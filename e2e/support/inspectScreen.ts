@@ -67,7 +67,7 @@ async function writeScreenshot(page: Page, filePath: string) {
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
-  await page.screenshot({ path: filePath });
+  await page.screenshot({ path: filePath, style: '#dev-panel-handle { display: none }' });
 }
 
 /** Browsers have no system text size, so this scales each text variant as a phone set to 200% does. */

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { DEVICE_STATE_KEY, serializeDeviceState } from '@/dev/deviceState';
+import { SEEDED_PHOTO_FILES_KEY } from '@/dev/FakePhotoFiles';
 import { FakeServices } from '@/dev/FakeServices';
 import { seedSettings } from '@/test/device';
 
@@ -23,7 +24,11 @@ export async function openApp(page: Page, prepareDevice: (device: FakeServices) 
       const isFirstLoad = localStorage.length === 0;
       if (isFirstLoad) entries.forEach(([key, value]) => localStorage.setItem(key, value));
     },
-    [...device.storage.values, [DEVICE_STATE_KEY, serializeDeviceState(device)]],
+    [
+      ...device.storage.values,
+      [DEVICE_STATE_KEY, serializeDeviceState(device)],
+      [SEEDED_PHOTO_FILES_KEY, JSON.stringify([...device.photoFiles.files])],
+    ],
   );
   await page.goto('/');
   await page.getByRole('main').getByRole('heading').first().waitFor();

@@ -1,8 +1,10 @@
 import { listArtNames, readArt, writePng } from './artFiles';
 
-// Each width is three times the largest size, in points, at which the app shows the drawing.
-const AVATAR_WIDTH = 384;
-const SCENE_WIDTH = 1020;
+/**
+ * Pixel widths by the first word of a drawing's name. A frame is as wide as a saved photo, and the others
+ * are three times the largest size, in points, at which the app shows them.
+ */
+const WIDTHS: Record<string, number> = { avatar: 384, frame: 1200, scene: 1020 };
 const STICKER_WIDTH = 420;
 
 /** The first path of an avatar is the tinted shape behind the panda. */
@@ -14,9 +16,9 @@ export async function buildIllustrations(): Promise<void> {
     if (artName === 'app-icon') continue;
 
     const svg = await readArt(artName);
-    const assetPath = `images/${artName}.png`;
-    if (artName.startsWith('avatar-')) await writePng(svg.replace(FIRST_PATH, ''), AVATAR_WIDTH, assetPath);
-    else await writePng(svg, artName.startsWith('scene-') ? SCENE_WIDTH : STICKER_WIDTH, assetPath);
+    const [kind] = artName.split('-');
+    const exportedSvg = kind === 'avatar' ? svg.replace(FIRST_PATH, '') : svg;
+    await writePng(exportedSvg, WIDTHS[kind] ?? STICKER_WIDTH, `images/${artName}.png`);
   }
   await buildAvatarBackdrop();
 }
@@ -25,5 +27,5 @@ export async function buildIllustrations(): Promise<void> {
 async function buildAvatarBackdrop(): Promise<void> {
   const svg = await readArt('avatar-1-sprout');
   const backdropSvg = `${svg.slice(0, svg.indexOf('/>'))}/></svg>`;
-  await writePng(backdropSvg, AVATAR_WIDTH, 'images/avatar-backdrop.png');
+  await writePng(backdropSvg, WIDTHS.avatar, 'images/avatar-backdrop.png');
 }

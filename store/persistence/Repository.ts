@@ -22,6 +22,8 @@ export interface ReadResult<T> {
   records: T[];
   /** When not null, `records` may be incomplete. */
   problem: StorageProblem | null;
+  /** Whether the key also holds invalid entries that the user has acknowledged. */
+  hasQuarantinedEntries: boolean;
 }
 
 /** Validated, versioned records. A write never overwrites content that could not be read. */
@@ -37,8 +39,9 @@ export class Repository {
   readRecords<T>(collection: Collection<T>): Promise<ReadResult<T>> {
     return this.mutex.runExclusive(async () => {
       const envelope = await this.readEnvelope(collection);
-      const records = typeof envelope === 'string' ? [] : envelope.records;
-      return { records, problem: findProblem(envelope) };
+      const { records, quarantined } =
+        typeof envelope === 'string' ? { records: [], quarantined: [] } : envelope;
+      return { records, problem: findProblem(envelope), hasQuarantinedEntries: quarantined.length > 0 };
     });
   }
 
