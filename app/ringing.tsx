@@ -1,0 +1,69 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { ChallengeScreen } from '@/components/challenge/ChallengeScreen';
+import { EmergencyStopDialog } from '@/components/ringing/EmergencyStopDialog';
+import { QuietCountdown } from '@/components/ringing/QuietCountdown';
+import { RingingHeader } from '@/components/ringing/RingingHeader';
+import { LightTheme } from '@/components/ui/LightTheme';
+import { TextButton } from '@/components/ui/TextButton';
+import { useAlarmSound } from '@/hooks/useAlarmSound';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useCamera } from '@/hooks/useCamera';
+import { useEmergencyStop } from '@/hooks/useEmergencyStop';
+import { useShowWhenLocked } from '@/hooks/useShowWhenLocked';
+import type { Verdict } from '@/recognition/challenge/verdict';
+
+export function RingingScreen(): ReactElement | null {
+  const ringing = useAppStore((state) => state.ringing);
+  const dismissRinging = useAppStore((state) => state.dismissRinging);
+  const abandonRinging = useAppStore((state) => state.abandonRinging);
+  const startQuietPeriod = useAppStore((state) => state.startQuietPeriod);
+  const camera = useCamera();
+  const emergencyStop = useEmergencyStop(camera.failureCount);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  useAlarmSound();
+  useShowWhenLocked();
+  useAnnouncement(emergencyStop.isAvailable ? 'Emergency stop is at the bottom of the screen.' : null);
+
+  useEffect(() => {
+    // Android Back would otherwise leave the app.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, []);
+
+  function handleVerdict({ hasFace }: Verdict, capturedAtMs: number): void {
+    if (hasFace) startQuietPeriod();
+    emergencyStop.recordFrame(hasFace, capturedAtMs);
+  }
+
+  if (!ringing) return null;
+
+  return (
+    <LightTheme>
+      <ChallengeScreen
+        camera={camera}
+        isTwoHand={ringing.twoHand}
+        permissionMessage="The alarm keeps ringing until the camera can see your V-sign."
+        footnote={<QuietCountdown />}
+        footer={
+          emergencyStop.isAvailable && (
+            <TextButton label="Emergency stop" color="errorText" onPress={() => setIsDialogOpen(true)} />
+          )
+        }
+        onVerdict={handleVerdict}
+        onComplete={dismissRinging}
+      >
+        <RingingHeader ringing={ringing} />
+      </ChallengeScreen>
+      {isDialogOpen && (
+        <EmergencyStopDialog
+          onConfirm={() => void abandonRinging()}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
+    </LightTheme>
+  );
+}

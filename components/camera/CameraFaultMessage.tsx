@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import type { CameraFault } from '@/hooks/useCamera';
+
+import { Instruction, type InstructionText } from './Instruction';
+import { Button } from '../ui/Button';
+
+interface CameraFaultMessageProps {
+  fault: CameraFault;
+  isRetrying: boolean;
+  onRetry: () => void;
+}
+
+const FAULT_TEXTS: Record<CameraFault, InstructionText> = {
+  cameraBusy: { title: 'Camera in use', hint: "End your call or close the other app. We'll keep trying." },
+  cameraFailed: {
+    title: "The camera isn't working",
+    hint: "Another app may be using it. We'll keep trying.",
+  },
+  modelFailed: {
+    title: "We can't see you just now",
+    hint: "That's our fault, not yours. We'll keep trying.",
+  },
+};
+
+export function CameraFaultMessage({ fault, isRetrying, onRetry }: CameraFaultMessageProps): ReactElement {
+  return (
+    <>
+      <Instruction {...FAULT_TEXTS[fault]} titleVariant="heading" />
+      <Button label="Try again" icon="refresh" isBusy={isRetrying} onPress={onRetry} />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { useAppStore } from '@/hooks/useAppStore';
+
+import { LightScreen } from './LightScreen';
+import { Button } from '../ui/Button';
+import { SceneMessage } from '../ui/SceneMessage';
+
+interface CameraPermissionScreenProps {
+  /** Says what the camera is needed for. */
+  message: string;
+  header?: ReactNode;
+  /** Shown below the main button. */
+  secondaryAction?: ReactNode;
+  /** Shown above the illustration. */
+  children?: ReactNode;
+}
+
+export function CameraPermissionScreen({
+  message,
+  header,
+  secondaryAction,
+  children,
+}: CameraPermissionScreenProps): ReactElement {
+  const status = useAppStore((state) => state.permissions.camera);
+  const requestPermission = useAppStore((state) => state.requestPermission);
+  const requestUnlock = useAppStore((state) => state.requestUnlock);
+
+  async function requestCamera(): Promise<void> {
+    // Android shows neither the prompt nor system settings above the lock screen.
+    if (await requestUnlock()) await requestPermission('camera');
+  }
+
+  const footer = (
+    <>
+      <Button
+        label={status === 'blocked' ? 'Open Settings' : 'Allow camera'}
+        onPress={() => void requestCamera()}
+      />
+      {secondaryAction}
+    </>
+  );
+
+  return (
+    <LightScreen header={header} footer={footer}>
+      {children}
+      {status === 'undetermined' ? (
+        <SceneMessage scene="camera" title="Let me see you" message={message} />
+      ) : (
+        <SceneMessage scene="error" title="Enable camera in Settings" message={message} />
+      )}
+    </LightScreen>
+  );
+}

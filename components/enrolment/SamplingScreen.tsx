@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { useCamera } from '@/hooks/useCamera';
+import { useEnrolment } from '@/hooks/useEnrolment';
+
+import { EnrolmentInstruction } from './EnrolmentInstruction';
+import { OvalGuide } from './OvalGuide';
+import { CameraFaultMessage } from '../camera/CameraFaultMessage';
+import { CameraFeed } from '../camera/CameraFeed';
+import { CameraPermissionScreen } from '../camera/CameraPermissionScreen';
+import { LightScreen } from '../camera/LightScreen';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+interface SamplingScreenProps {
+  header: ReactNode;
+  skipButton: ReactNode;
+  onSaved: () => void;
+}
+
+export function SamplingScreen({ header, skipButton, onSaved }: SamplingScreenProps): ReactElement {
+  const camera = useCamera();
+  const { feedback, consumer, startSampling } = useEnrolment(onSaved);
+  const canStart = feedback === null || feedback.refusalReason === 'personChanged';
+
+  if (!camera.hasPermission) {
+    return (
+      <CameraPermissionScreen
+        header={header}
+        message="Your panda needs the camera to learn your face."
+        secondaryAction={skipButton}
+      />
+    );
+  }
+
+  return (
+    <LightScreen header={header} footer={skipButton}>
+      <CameraFeed camera={camera} consumer={consumer}>
+        <OvalGuide sampleCount={feedback?.sampleCount ?? 0} />
+      </CameraFeed>
+      {camera.fault ? (
+        <CameraFaultMessage fault={camera.fault} isRetrying={camera.isOpen} onRetry={camera.retryNow} />
+      ) : (
+        <>
+          <EnrolmentInstruction feedback={feedback} />
+          {canStart ? (
+            <Button label={feedback ? 'Start again' : 'Start'} onPress={startSampling} />
+          ) : (
+            <Notice
+              kind="info"
+              icon="shield-checkmark"
+              message="No picture is kept, only numbers that describe your face."
+            />
+          )}
+        </>
+      )}
+    </LightScreen>
+  );
+}

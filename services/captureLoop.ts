@@ -1,0 +1,77 @@
+import type { FrameObservation, SearchTarget } from '@/recognition/FrameObservation';
+
+import type { CameraFrame, FrameSource } from './Camera';
+import type { Recognizer } from './Recognizer';
+
+export const CAPTURE_TIMEOUT_MS = 5000;
+export const MODEL_TIMEOUT_MS = 30_000;
+/** Lets touches, timers and renders run, even when capture and inference block the JavaScript thread. */
+export const FRAME_DELAY_MS = 25;
+
+export type CaptureFault = 'cameraFailed' | 'modelFailed';
+
+export interface AnalyzedFrame {
+  frame: CameraFrame;
+  observation: FrameObservation;
+  /** On a monotonic clock. */
+  capturedAtMs: number;
+}
+
+interface CaptureLoopOptions {
+  source: FrameSource;
+  recognizer: Recognizer;
+  /** Once it aborts, no callback is called again. */
+  signal: AbortSignal;
+  getTarget: () => SearchTarget;
+  /** The frame is released, and the next one captured, after the returned promise settles. */
+  onFrame: (analyzedFrame: AnalyzedFrame) => Promise<void>;
+  onFault: (fault: CaptureFault) => void;
+}
+
+/** Resolves to the value of `promise`, or to null if it rejects or is still pending after `timeoutMs`. */
+function resolveWithin<T>(promise: Promise<T>, timeoutMs: number): Promise<T | null> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), timeoutMs);
+    void promise.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
+  });
+}
+
+async function captureFrame(source: FrameSource): Promise<CameraFrame | null> {
+  const capture = source.captureFrame().catch(() => null);
+  const frame = await resolveWithin(capture, CAPTURE_TIMEOUT_MS);
+  if (!frame) void capture.then((lateFrame) => lateFrame?.release());
+  return frame;
+}
+
+/** Returns the fault that ended the loop, or null if `signal` did. */
+async function processFrames(options: CaptureLoopOptions): Promise<CaptureFault | null> {
+  const { source, recognizer, signal, getTarget, onFrame } = options;
+  const trackerRequest = recognizer.loadModels().then(() => recognizer.createTracker());
+  const tracker = await resolveWithin(trackerRequest, MODEL_TIMEOUT_MS);
+  if (!tracker) return 'modelFailed';
+
+  while (!signal.aborted) {
+    const frame = await captureFrame(source);
+    if (!frame) return 'cameraFailed';
+
+    const capturedAtMs = performance.now();
+    try {
+      const observation = await resolveWithin(
+        tracker.analyzeFrame(frame.image, getTarget()),
+        MODEL_TIMEOUT_MS,
+      );
+      if (!observation) return 'modelFailed';
+      if (!signal.aborted) await onFrame({ frame, observation, capturedAtMs });
+    } finally {
+      frame.release();
+    }
+    await new Promise((resolve) => setTimeout(resolve, FRAME_DELAY_MS));
+  }
+  return null;
+}
+
+/** Captures and analyzes one frame at a time, until `signal` aborts or the first fault. */
+export async function runCaptureLoop(options: CaptureLoopOptions): Promise<void> {
+  const fault = await processFrames(options);
+  if (fault && !options.signal.aborted) options.onFault(fault);
+}
