@@ -38,6 +38,10 @@ export function selectFeatureAccess(state: AppState): FeatureAccess {
   return getFeatureAccess(state.entitlement, state.now);
 }
 
+export function selectHasSubscription(state: AppState): boolean {
+  return state.entitlement.source === 'annual' && selectFeatureAccess(state).tier !== 'free';
+}
+
 export function createMembershipSlice({ get, set, repository, services }: SliceContext): MembershipSlice {
   const { billing, clock } = services;
   /** Increases with each refresh and each applied response, which make every earlier refresh stale. */
