@@ -8,7 +8,7 @@ import { FakeAndroidAlarm } from './scheduler/FakeAndroidAlarm';
 import { FakeIosAlarm } from './scheduler/FakeIosAlarm';
 import { FakeNotifications } from './scheduler/FakeNotifications';
 import type { FakeSystemAlarm } from './scheduler/FakeSystemAlarm';
-import { getFiringTime } from './scheduler/FakeTriggerQueue';
+import { getFiringTime, MAX_LATENESS_MS } from './scheduler/FakeTriggerQueue';
 
 interface FakeDevice {
   clock: FakeClock;
@@ -108,13 +108,14 @@ export class FakeScheduler extends DeviceScheduler {
   /** Nothing sounds or fires until `powerOn`. Android's Force stop has the same effect until the next launch. */
   powerOff(): void {
     this.endAlertUnreported();
-    this.systemAlarm.queue.setSuspended(true);
-    this.notifications.queue.setSuspended(true);
+    this.systemAlarm.queue.suspendFiring();
+    this.notifications.queue.suspendFiring();
   }
 
   powerOn(): void {
-    this.systemAlarm.queue.setSuspended(false);
-    this.notifications.queue.setSuspended(false);
+    // Only Android's boot receiver rings for a trigger that came due while the phone was off.
+    this.systemAlarm.queue.resumeFiring(this.platform === 'android' ? MAX_LATENESS_MS : 0);
+    this.notifications.queue.resumeFiring(0);
   }
 
   /** Returns as JSON what an operating system keeps while the app is closed. */

@@ -17,7 +17,7 @@ export interface QueuedTrigger<Payload> {
 }
 
 /** A trigger that is later than this, because the phone was off or the clock jumped, is skipped. */
-const MAX_LATENESS_MS = 15 * 60_000;
+export const MAX_LATENESS_MS = 15 * 60_000;
 
 export function getFiringTime({ nextFiring }: QueuedTrigger<unknown>): Date {
   return typeof nextFiring === 'string' ? toInstant(nextFiring) : new Date(nextFiring);
@@ -64,18 +64,26 @@ export class FakeTriggerQueue<Payload> {
     this.fireDueTriggers();
   }
 
-  setSuspended(isSuspended: boolean): void {
-    this.isSuspended = isSuspended;
-    this.fireDueTriggers();
+  suspendFiring(): void {
+    this.isSuspended = true;
   }
 
-  private fireDueTriggers(): void {
+  resumeFiring(maxLatenessMs: number): void {
+    this.isSuspended = false;
+    this.fireDueTriggers(maxLatenessMs);
+  }
+
+  private fireDueTriggers(maxLatenessMs = MAX_LATENESS_MS): void {
     clearTimeout(this.timer);
     this.timerDueMs = Infinity;
     if (this.isSuspended) return;
 
     const now = this.clock.getNow();
-    for (let due = this.findDueTrigger(now); due; due = this.findDueTrigger(now)) this.fireTrigger(due, now);
+    for (let due = this.findDueTrigger(now); due; due = this.findDueTrigger(now)) {
+      const latenessMs = now.getTime() - getFiringTime(due).getTime();
+      this.advanceTrigger(due, now);
+      this.handleDueTrigger(due, latenessMs > maxLatenessMs ? 'skipped' : 'fired');
+    }
 
     for (const trigger of this.listTriggers()) {
       // The clock may have moved back.
@@ -91,20 +99,12 @@ export class FakeTriggerQueue<Payload> {
       .at(0);
   }
 
-  private fireTrigger(trigger: QueuedTrigger<Payload>, now: Date): void {
+  private advanceTrigger(trigger: QueuedTrigger<Payload>, now: Date): void {
     const { id, schedule } = trigger;
-    const firingTime = getFiringTime(trigger);
+    if (schedule.type === 'local' || schedule.type === 'instant') return this.removeTrigger(id);
 
-    if (schedule.type === 'weekly' || schedule.type === 'interval') {
-      const nextFiring = getNextFiring(schedule, schedule.type === 'weekly' ? firingTime : now);
-      this.triggersById.set(id, { ...trigger, nextFiring });
-    } else {
-      this.triggersById.delete(id);
-    }
-    this.handleDueTrigger(
-      trigger,
-      now.getTime() - firingTime.getTime() > MAX_LATENESS_MS ? 'skipped' : 'fired',
-    );
+    const nextFiring = getNextFiring(schedule, schedule.type === 'weekly' ? getFiringTime(trigger) : now);
+    this.triggersById.set(id, { ...trigger, nextFiring });
   }
 
   private startTimer(trigger: QueuedTrigger<Payload>): void {

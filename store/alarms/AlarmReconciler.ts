@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { SliceContext } from '../SliceContext';
+import { syncAlarmLimit } from './alarmAccess';
 import { AlarmStorage } from './AlarmStorage';
 import { attemptTwice } from './attemptTwice';
 import { archiveOldSessions } from './sessionArchive';
@@ -34,11 +35,15 @@ export class AlarmReconciler {
       if (!storage.isComplete) await storage.loadState();
       await this.readSchedulerStatus();
 
-      // One time for both halves: an alarm that fell due between them would have no session and no trigger.
+      // Read once: an alarm that came due between two readings would get no session and lose its trigger.
       const now = context.services.clock.getNow();
       await syncSessions(context, storage, now);
+      syncAlarmLimit(context, now);
+
       const knownIds = new Set(listTriggerIds(context.get().alarms));
       const result = await change(now);
+      // A deletion can bring another alarm within the limit.
+      syncAlarmLimit(context, now);
       await syncTriggers(context, { areAlarmsComplete: storage.areAlarmsComplete, knownIds, now });
 
       await archiveOldSessions(context);

@@ -1,13 +1,23 @@
+import { applyAlarmLimit } from '@/domain/membership/downgrade';
 import { ACCESS_BY_TIER, type FeatureAccess, getFeatureAccess } from '@/domain/membership/featureAccess';
 
 import type { AppState } from '../AppState';
 import { ENTITLEMENT_COLLECTION } from '../membershipSlice';
-
-export function isEntitlementReadable({ unreadableCollections }: AppState): boolean {
-  return !unreadableCollections.some(({ collection }) => collection.key === ENTITLEMENT_COLLECTION.key);
-}
+import type { SliceContext } from '../SliceContext';
+import { setAlarms } from './AlarmStorage';
 
 /** Returns the access under which saved alarms ring. An unreadable entitlement takes nothing away. */
 export function getRingingAccess(state: AppState, now: Date): FeatureAccess {
   return isEntitlementReadable(state) ? getFeatureAccess(state.entitlement, now) : ACCESS_BY_TIER.svip;
+}
+
+/** Applies the membership's alarm limit, but never during a ring or by an unreadable entitlement. */
+export function syncAlarmLimit(context: SliceContext, now: Date): void {
+  const state = context.get();
+  if (state.ringing || !isEntitlementReadable(state)) return;
+  setAlarms(context, applyAlarmLimit(state.alarms, getFeatureAccess(state.entitlement, now).alarmLimit));
+}
+
+function isEntitlementReadable({ unreadableCollections }: AppState): boolean {
+  return !unreadableCollections.some(({ collection }) => collection.key === ENTITLEMENT_COLLECTION.key);
 }

@@ -17,7 +17,7 @@ export async function applyTriggerPlan(
   scheduler: AlarmScheduler,
   planned: readonly Trigger[],
   pending: readonly PendingTrigger[],
-  canCancel: (triggerId: string) => boolean,
+  canCancel: (trigger: PendingTrigger) => boolean,
 ): Promise<PlanResult> {
   const { missing, obsoleteIds } = diffTriggers(planned, pending, canCancel);
   const pendingIds = new Set(pending.map(({ id }) => id));

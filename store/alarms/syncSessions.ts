@@ -1,14 +1,13 @@
 import isEqual from 'fast-deep-equal';
 
 import { formatAlertTitle } from '@/domain/alarms/triggers/trigger';
-import { applyAlarmLimit } from '@/domain/membership/downgrade';
 import { advanceAlarms } from '@/domain/ringing/dueOccurrences';
 import { reconcileSessions } from '@/domain/ringing/reconcileSessions';
 import { describeRinging } from '@/domain/ringing/ringing';
 import { includesSession, isSessionOpen, type SessionKey } from '@/domain/ringing/ringSession';
 
 import type { SliceContext } from '../SliceContext';
-import { getRingingAccess, isEntitlementReadable } from './alarmAccess';
+import { getRingingAccess } from './alarmAccess';
 import { type AlarmStorage, setAlarms } from './AlarmStorage';
 import { attemptTwice } from './attemptTwice';
 import { keepIdentities } from './keepIdentities';
@@ -31,10 +30,7 @@ export async function syncSessions(context: SliceContext, storage: AlarmStorage,
     now,
   });
   set({ recentSessions: keepIdentities(recentSessions, sessions) });
-
-  const advancedAlarms = advanceAlarms(alarms, sessions, now);
-  const canDowngrade = isEntitlementReadable(get()) && !sessions.some(isSessionOpen);
-  setAlarms(context, canDowngrade ? applyAlarmLimit(advancedAlarms, access.alarmLimit) : advancedAlarms);
+  setAlarms(context, advanceAlarms(alarms, sessions, now));
 
   await publishRinging(context);
   await storage.writeState();

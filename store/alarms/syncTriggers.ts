@@ -1,6 +1,7 @@
 import { type Alarm, disableAlarm } from '@/domain/alarms/alarm';
 import { planTriggers } from '@/domain/alarms/triggers/planTriggers';
-import type { Trigger } from '@/domain/alarms/triggers/trigger';
+import type { PendingTrigger, Trigger } from '@/domain/alarms/triggers/trigger';
+import { includesSession, isSessionOpen, type SessionKey } from '@/domain/ringing/ringSession';
 import { isTestSession } from '@/domain/ringing/testSession';
 
 import type { SliceContext } from '../SliceContext';
@@ -21,7 +22,7 @@ export async function syncTriggers(context: SliceContext, options: TriggerSyncOp
   const { get, set, services } = context;
   const { scheduler } = services;
   const { areAlarmsComplete, knownIds, now } = options;
-  const { alarms, recentSessions, ringing, settings, formats } = get();
+  const { alarms, recentSessions, settings, formats } = get();
 
   const { triggers, hasDroppedAlerts } = planTriggers({
     alarms,
@@ -34,8 +35,10 @@ export async function syncTriggers(context: SliceContext, options: TriggerSyncOp
   });
   const snapshot = await attemptTwice(() => scheduler.getSnapshot());
   const pending = snapshot?.triggers ?? [...knownIds].map((id) => ({ id, mode: settings.alarmMode }));
-  // An unplanned trigger may be ringing for an open session, or belong to an alarm that could not be read.
-  const canCancel = (id: string): boolean => !ringing && (areAlarmsComplete || knownIds.has(id));
+  const openSessions = recentSessions.filter(isSessionOpen);
+  // A trigger with an unknown id may belong to an alarm that could not be read.
+  const canCancel = (trigger: PendingTrigger): boolean =>
+    !mayRingForSessions(trigger, openSessions) && (areAlarmsComplete || knownIds.has(trigger.id));
 
   const { pendingIds, failedAlarmIds, hasOrphans } = await applyTriggerPlan(
     scheduler,
@@ -59,6 +62,12 @@ export async function syncTriggers(context: SliceContext, options: TriggerSyncOp
 
 export function listTriggerIds(alarms: readonly Alarm[]): string[] {
   return alarms.flatMap(({ systemAlarmIds }) => systemAlarmIds);
+}
+
+/** Any system trigger may be the one that is alerting, and on iOS cancelling it would end the alert. */
+function mayRingForSessions({ mode, session }: PendingTrigger, openSessions: SessionKey[]): boolean {
+  if (mode === 'system') return openSessions.length > 0;
+  return session !== undefined && includesSession(openSessions, session);
 }
 
 function recordTriggerIds(alarms: Alarm[], triggers: Trigger[], pendingIds: ReadonlySet<string>): Alarm[] {

@@ -1,7 +1,7 @@
 import { limitNotifications, MAX_NOTIFICATION_TRIGGERS } from './notificationLimit';
 import { isRequiredTrigger, type PendingTrigger, type Trigger } from './trigger';
 
-export interface TriggerDiff {
+interface TriggerDiff {
   /** Required triggers come first. */
   missing: Trigger[];
   obsoleteIds: string[];
@@ -14,13 +14,15 @@ export interface TriggerDiff {
 export function diffTriggers(
   planned: readonly Trigger[],
   pending: readonly PendingTrigger[],
-  canCancel: (triggerId: string) => boolean,
+  canCancel: (trigger: PendingTrigger) => boolean,
 ): TriggerDiff {
   const plannedIds = new Set(planned.map(({ id }) => id));
   const pendingIds = new Set(pending.map(({ id }) => id));
-  const isObsolete = (id: string): boolean => !plannedIds.has(id) && canCancel(id);
+  const isObsolete = (trigger: PendingTrigger): boolean => !plannedIds.has(trigger.id) && canCancel(trigger);
 
-  const remainingNotifications = pending.filter(({ id, mode }) => mode === 'notification' && !isObsolete(id));
+  const remainingNotifications = pending.filter(
+    (trigger) => trigger.mode === 'notification' && !isObsolete(trigger),
+  );
   const missing = planned
     .filter(({ id }) => !pendingIds.has(id))
     .sort((first, second) => Number(isRequiredTrigger(second)) - Number(isRequiredTrigger(first)));
@@ -30,6 +32,6 @@ export function diffTriggers(
       missing,
       Math.max(0, MAX_NOTIFICATION_TRIGGERS - remainingNotifications.length),
     ),
-    obsoleteIds: [...pendingIds].filter(isObsolete),
+    obsoleteIds: pending.filter(isObsolete).map(({ id }) => id),
   };
 }

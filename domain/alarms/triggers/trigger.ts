@@ -1,4 +1,5 @@
 import { type ClockTime, formatTime } from '../../clockTime';
+import type { SessionKey } from '../../ringing/ringSession';
 import type { LocalDateTime } from '../localDateTime';
 import type { RepeatRule } from '../repeat';
 
@@ -35,7 +36,10 @@ export interface Trigger extends TriggerDefinition {
   id: string;
 }
 
-export type PendingTrigger = Pick<Trigger, 'id' | 'mode'>;
+export interface PendingTrigger extends Pick<Trigger, 'id' | 'mode'> {
+  /** The session that a non-repeating notification rings for. The system facility does not report it. */
+  session?: SessionKey;
+}
 
 /** An enabled alarm whose next occurrence, `dueLocal`, lies ahead. */
 export interface UpcomingAlarm extends ClockTime, RepeatRule {

@@ -85,9 +85,9 @@ export class NotificationFacility implements AlarmFacility {
   async getSnapshot(): Promise<SchedulerSnapshot> {
     const requests = await this.readRequests();
     return {
-      triggers: [...requests.keys()]
-        .filter((id) => id !== RE_RING_ID)
-        .map((id) => ({ id, mode: 'notification' })),
+      triggers: [...requests]
+        .filter(([id]) => id !== RE_RING_ID)
+        .map(([id, data]) => ({ id, mode: 'notification', session: data?.sessions.at(0) })),
       // Clearing a notification produces no event, so no stop is ever counted.
       openSessions: (requests.get(RE_RING_ID)?.sessions ?? []).map((key) => ({ ...key, stopCount: 0 })),
       completedSessions: [],
