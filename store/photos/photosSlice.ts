@@ -32,7 +32,7 @@ export interface PhotosSlice {
   deletePhoto: (photo: WakePhoto) => Promise<boolean>;
   /** Resolves to whether every record and file was erased. */
   eraseAllPhotos: () => Promise<boolean>;
-  /** Null chooses the plain print, which every tier may do. */
+  /** Null chooses the plain print. While frames are locked the saved choice is kept for a renewal. */
   chooseFrame: (frameId: number | null) => Promise<'chosen' | 'featureLocked'>;
 }
 
@@ -82,7 +82,7 @@ export function createPhotosSlice(context: SliceContext): PhotosSlice {
     },
 
     chooseFrame: async (frameId) => {
-      if (frameId !== null && !selectFeatureAccess(get()).frames) return 'featureLocked';
+      if (!selectFeatureAccess(get()).frames) return 'featureLocked';
       await get().updateSettings({ frameId });
       return 'chosen';
     },

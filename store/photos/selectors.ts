@@ -41,3 +41,8 @@ export function selectActiveFrameId(state: AppState): number | null {
 export function selectPhotoFrameId(state: AppState, photo: WakePhoto): number | null {
   return selectFeatureAccess(state).frames ? (photo.frameId ?? state.settings.frameId) : null;
 }
+
+/** The month of the latest photo, or the current month if there is no photo. */
+export function selectLatestPhotoMonth(state: AppState): string {
+  return toMonth(state.photoRanges.at(-1)?.lastDate ?? selectToday(state));
+}

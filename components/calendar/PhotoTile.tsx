@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { INK, PAPER } from '@/constants/colors';
+import { CORNERS, OUTLINE_WIDTH, SPACING } from '@/constants/layout';
+import { getDayOfMonth } from '@/domain/photos/calendar';
+import type { CalendarDay } from '@/domain/photos/calendarDay';
+import { getTilt } from '@/domain/photos/tilt';
+import { useColors } from '@/hooks/useColors';
+
+import { MissedMark } from './MissedMark';
+import { PhotoImage } from '../photos/PhotoImage';
+import { AppText } from '../ui/AppText';
+
+interface PhotoTileProps {
+  /** Must have at least one photo. */
+  day: CalendarDay;
+  showsDayNumber: boolean;
+}
+
+/** The thumbnail of the day's first photo, with a badge that counts the others. */
+export function PhotoTile({ day, showsDayNumber }: PhotoTileProps): ReactElement {
+  const colors = useColors();
+  const [firstPhoto, ...otherPhotos] = day.photos;
+  const todayStyle = day.isToday && { boxShadow: `0 0 0 3px ${colors.primary}` };
+
+  return (
+    <View style={[styles.tile, todayStyle, { transform: [{ rotate: getTilt(day.date) }] }]}>
+      <View style={[styles.clip, { borderColor: colors.outline }]}>
+        <PhotoImage path={firstPhoto.thumbnailPath} placeholderIconSize={18} />
+        {showsDayNumber && (
+          <View style={[styles.dayNumber, { backgroundColor: day.isToday ? colors.primary : PAPER }]}>
+            <AppText variant="caption" color="onPrimary">
+              {getDayOfMonth(day.date)}
+            </AppText>
+          </View>
+        )}
+        {otherPhotos.length > 0 && (
+          <View style={styles.countBadge}>
+            <AppText variant="caption" style={styles.count}>
+              +{otherPhotos.length}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {day.hasMissedAlarm && <MissedMark style={styles.missedMark} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { ...CORNERS.tile, flex: 1 },
+  clip: { ...CORNERS.tile, flex: 1, borderWidth: OUTLINE_WIDTH, overflow: 'hidden' },
+  dayNumber: { alignSelf: 'flex-start', paddingHorizontal: SPACING.xs, borderBottomRightRadius: 8 },
+  countBadge: {
+    position: 'absolute',
+    right: 1,
+    bottom: 1,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: 8,
+    backgroundColor: INK,
+  },
+  count: { color: PAPER },
+  missedMark: { position: 'absolute', top: -3, right: -2 },
+});

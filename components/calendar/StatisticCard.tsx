@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { type Corners, SPACING } from '@/constants/layout';
+import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
+
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+
+interface StatisticCardProps {
+  /** Undefined while it is unknown. */
+  value: number | undefined;
+  label: string;
+  icon: IconName;
+  iconColor: ColorName;
+  tint: string;
+  corners: Corners;
+}
+
+export function StatisticCard({
+  value,
+  label,
+  icon,
+  iconColor,
+  tint,
+  corners,
+}: StatisticCardProps): ReactElement {
+  const isSmallPhone = useIsSmallPhone();
+
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${value ?? 'Unknown'} ${label}`}
+      tint={tint}
+      style={[styles.card, corners]}
+    >
+      <Icon name={icon} size={26} color={iconColor} />
+      <View style={styles.text}>
+        <AppText variant={isSmallPhone ? 'heading' : 'title'}>{value ?? '–'}</AppText>
+        <AppText variant="detail">{label}</AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  text: { flex: 1 },
+});
