@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AlarmList } from '@/components/alarms/AlarmList';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { useAlarmActions } from '@/hooks/useAlarmActions';
+import { useEditorRestoration } from '@/hooks/useAlarmEditor';
+import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
+
+import type { TabScreenProps } from '../navigation/routes';
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
+  const { addAlarm } = useAlarmActions();
+  const isSmallPhone = useIsSmallPhone();
+  useEditorRestoration();
+
+  return (
+    <Screen
+      isScrollable={false}
+      footer={
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            icon={isSmallPhone ? undefined : 'camera-outline'}
+            label="Practice"
+            onPress={() => navigation.navigate('Practice')}
+            style={styles.action}
+          />
+          <Button icon="add" label="Add alarm" onPress={addAlarm} style={styles.action} />
+        </View>
+      }
+    >
+      <AlarmList header={<HomeHeader />} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,87 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { TEXT_VARIANTS } from '@/constants/typography';
+import { enterHour, parseTimeEntry, type TimeEntry, type TimeUnit } from '@/domain/timeEntry';
+import { useColors } from '@/hooks/useColors';
+
+import { FieldError } from './FieldError';
+import { TimeUnitRow } from './TimeUnitRow';
+import { getTimeUnitStyle } from './timeUnitStyle';
+
+interface KeyboardTimePickerProps {
+  entry: TimeEntry;
+  onChange: (entry: TimeEntry) => void;
+  onSubmit: () => void;
+}
+
+const DIGIT_COUNT = 2;
+
+export function KeyboardTimePicker({ entry, onChange, onSubmit }: KeyboardTimePickerProps): ReactElement {
+  const colors = useColors();
+  const minuteInputRef = useRef<TextInput>(null);
+  const [activeUnit, setActiveUnit] = useState<TimeUnit>('hour');
+  const { invalidUnit } = parseTimeEntry(entry);
+
+  function handleHourChange(text: string): void {
+    const nextEntry = enterHour(entry, text);
+    onChange(nextEntry);
+    const isHourComplete = text.length === DIGIT_COUNT && parseTimeEntry(nextEntry).invalidUnit !== 'hour';
+    if (isHourComplete) minuteInputRef.current?.focus();
+  }
+
+  function renderUnit(unit: TimeUnit, label: string): ReactElement {
+    const isActive = unit === activeUnit;
+    return (
+      <View
+        style={[
+          getTimeUnitStyle(colors, isActive),
+          unit === invalidUnit && { borderColor: colors.errorText },
+        ]}
+      >
+        <TextInput
+          ref={unit === 'minute' ? minuteInputRef : null}
+          aria-label={label}
+          value={entry[unit]}
+          onChangeText={unit === 'hour' ? handleHourChange : (minute) => onChange({ ...entry, minute })}
+          onFocus={() => setActiveUnit(unit)}
+          onSubmitEditing={onSubmit}
+          autoFocus={unit === 'hour'}
+          selectTextOnFocus
+          inputMode="numeric"
+          maxLength={DIGIT_COUNT}
+          allowFontScaling={false}
+          selectionColor={colors.successFill}
+          style={[styles.input, { color: isActive ? colors.onPrimary : colors.text }]}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <TimeUnitRow
+        renderUnit={renderUnit}
+        period={entry.period}
+        onPeriodChange={(period) => onChange({ ...entry, period })}
+      />
+      {invalidUnit === 'hour' && (
+        <FieldError message={`Enter an hour from ${entry.period ? '1 to 12' : '0 to 23'}.`} />
+      )}
+      {invalidUnit === 'minute' && <FieldError message="Enter minutes from 0 to 59." />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    padding: 0,
+    fontFamily: TEXT_VARIANTS.cardTime.fontFamily,
+    fontSize: TEXT_VARIANTS.cardTime.fontSize,
+    textAlign: 'center',
+    // The box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

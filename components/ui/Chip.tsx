@@ -1,0 +1,59 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
+
+import { INK } from '@/constants/colors';
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH } from '@/constants/layout';
+import { TEXT_VARIANTS } from '@/constants/typography';
+import { useColors } from '@/hooks/useColors';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+const { maxScale: LABEL_MAX_SCALE, ...LABEL_FONT } = TEXT_VARIANTS.detailBold;
+
+/** One option of a single choice. It fills its parent's width. */
+export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
+  const colors = useColors();
+  const chipColors = isSelected
+    ? { backgroundColor: colors.primary, borderColor: INK }
+    : { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant };
+
+  function handlePress(): void {
+    void selectionAsync();
+    onPress();
+  }
+
+  return (
+    <PaperChip
+      selected={isSelected}
+      showSelectedCheck={false}
+      maxFontSizeMultiplier={LABEL_MAX_SCALE}
+      onPress={handlePress}
+      style={[styles.chip, chipColors]}
+      textStyle={[LABEL_FONT, styles.label, { color: isSelected ? colors.onPrimary : colors.text }]}
+    >
+      {label}
+    </PaperChip>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    borderRadius: 15,
+    borderTopRightRadius: 12,
+    borderBottomLeftRadius: 12,
+    borderWidth: OUTLINE_WIDTH,
+  },
+  label: {
+    flexGrow: 1,
+    textAlign: 'center',
+    marginLeft: 3,
+    marginRight: 3,
+    marginVertical: (MIN_TOUCH_SIZE - LABEL_FONT.lineHeight) / 2,
+  },
+});
