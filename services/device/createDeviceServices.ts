@@ -1,17 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
 import * as Audio from 'expo-audio';
 import * as Brightness from 'expo-brightness';
 import { Camera } from 'expo-camera';
 import * as KeepAwake from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
+import { getCalendars } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { systemAlarm } from '@/modules/system-alarm/SystemAlarm';
 
+import { DeviceLifecycle } from './DeviceLifecycle';
 import type { Billing } from '../Billing';
 import type { Services } from '../Services';
-import { appLifecycle } from './appLifecycle';
 import { DeviceCameraPreview } from './camera/DeviceCameraPreview';
 import { createDeviceRecognizer } from './createDeviceRecognizer';
 import { deviceAlbum } from './deviceAlbum';
@@ -32,7 +34,11 @@ export function createDeviceServices(billing: Billing): Services {
     CameraPreview: DeviceCameraPreview,
     clock: systemClock,
     display: new DeviceDisplay(Brightness, KeepAwake),
-    lifecycle: appLifecycle,
+    lifecycle: new DeviceLifecycle({
+      appState: AppState,
+      getTimeZone: () => getCalendars()[0].timeZone,
+      reloadApp: reloadAppAsync,
+    }),
     localization: deviceLocalization,
     lockScreen: systemAlarm,
     permissions: new DevicePermissions({
