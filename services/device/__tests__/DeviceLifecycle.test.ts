@@ -3,7 +3,7 @@ import type { AppStateStatus } from 'react-native';
 import { DeviceLifecycle } from '../DeviceLifecycle';
 
 function createLifecycle(currentState: AppStateStatus, currentTimeZone: string) {
-  const reloadApp = jest.fn();
+  const reloadApp = jest.fn().mockResolvedValue(undefined);
   const lifecycle = new DeviceLifecycle({
     appState: { currentState, addEventListener: jest.fn() },
     getTimeZone: jest.fn().mockReturnValueOnce('Europe/Berlin').mockReturnValue(currentTimeZone),
