@@ -35,7 +35,7 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
     <Screen
       header={
         <ScreenHeader
-          title={formatLocalDate(date, isSmallPhone ? 'EEE d MMM' : 'EEEE d MMMM')}
+          title={formatLocalDate(date, isSmallPhone ? 'EEE d MMM' : 'EEE d MMMM')}
           onExit={() => navigation.goBack()}
           action={<DeletePhotoButton photo={photo} />}
         />

@@ -31,7 +31,8 @@ export class FakePhotoFiles implements PhotoFiles {
   }
 
   deleteFile(path: string): Promise<void> {
-    this.files.delete(path);
+    if (!this.files.delete(path))
+      return Promise.reject(new Error(`Cannot delete path "${path}": no such file`));
     return Promise.resolve();
   }
 

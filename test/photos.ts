@@ -52,3 +52,8 @@ export function listStoredPhotos(device: FakeServices) {
 export function listStoredFilePaths(device: FakeServices) {
   return [...device.photoFiles.files.keys()].sort();
 }
+
+/** The argument of `addPhoto`. */
+export function buildNewPhoto(sessionId = 'new-session') {
+  return { photo: createCapturedPhoto(), sessionId, label: 'Gym' };
+}

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  statistics: { flexDirection: 'row', gap: SPACING.md },
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
 });

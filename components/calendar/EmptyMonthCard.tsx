@@ -21,7 +21,7 @@ export function EmptyMonthCard({ month, isCurrentMonth }: EmptyMonthCardProps): 
     <Card variant="flat" style={styles.card}>
       <Scene name={isCurrentMonth ? 'photos' : 'sleeping'} height={isSmallPhone ? 64 : 96} />
       <View style={styles.text}>
-        <AppText variant="section">
+        <AppText variant="button">
           {isCurrentMonth
             ? 'No wake-ups yet this month.'
             : `No wake-ups in ${formatLocalDate(month, 'MMMM')}.`}

@@ -9,6 +9,7 @@ import { getTilt } from '@/domain/photos/tilt';
 import { useColors } from '@/hooks/useColors';
 
 import { MissedMark } from './MissedMark';
+import { ArtworkText } from '../photos/ArtworkText';
 import { PhotoImage } from '../photos/PhotoImage';
 import { AppText } from '../ui/AppText';
 
@@ -30,9 +31,9 @@ export function PhotoTile({ day, showsDayNumber }: PhotoTileProps): ReactElement
         <PhotoImage path={firstPhoto.thumbnailPath} placeholderIconSize={18} />
         {showsDayNumber && (
           <View style={[styles.dayNumber, { backgroundColor: day.isToday ? colors.primary : PAPER }]}>
-            <AppText variant="caption" color="onPrimary">
+            <ArtworkText font="bold" fontSize={11}>
               {getDayOfMonth(day.date)}
-            </AppText>
+            </ArtworkText>
           </View>
         )}
         {otherPhotos.length > 0 && (
@@ -51,7 +52,7 @@ export function PhotoTile({ day, showsDayNumber }: PhotoTileProps): ReactElement
 const styles = StyleSheet.create({
   tile: { ...CORNERS.tile, flex: 1 },
   clip: { ...CORNERS.tile, flex: 1, borderWidth: OUTLINE_WIDTH, overflow: 'hidden' },
-  dayNumber: { alignSelf: 'flex-start', paddingHorizontal: SPACING.xs, borderBottomRightRadius: 8 },
+  dayNumber: { alignSelf: 'flex-start', paddingHorizontal: 3, borderBottomRightRadius: 8 },
   countBadge: {
     position: 'absolute',
     right: 1,

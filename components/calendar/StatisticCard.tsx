@@ -37,7 +37,7 @@ export function StatisticCard({
       tint={tint}
       style={[styles.card, corners]}
     >
-      <Icon name={icon} size={26} color={iconColor} />
+      <Icon name={icon} size={isSmallPhone ? 22 : 28} color={iconColor} />
       <View style={styles.text}>
         <AppText variant={isSmallPhone ? 'heading' : 'title'}>{value ?? '–'}</AppText>
         <AppText variant="detail">{label}</AppText>
@@ -48,13 +48,16 @@ export function StatisticCard({
 
 const styles = StyleSheet.create({
   card: {
-    flex: 1,
+    // Two cards share a row until large text makes one of them wider than this.
+    minWidth: '47%',
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

@@ -77,7 +77,7 @@ export function Collage({ month, photos, width }: CollageProps): ReactElement {
       <View style={[styles.row, { width: GRID_SIZE.width * scale, marginBottom: 10 * scale }]}>
         {statistics.map(({ value, label }) => (
           <View key={label} style={styles.statistic}>
-            <ArtworkText fontSize={22 * scale}>{value}</ArtworkText>
+            <ArtworkText fontSize={20 * scale}>{value}</ArtworkText>
             <ArtworkText font="regular" fontSize={14 * scale}>
               {label}
             </ArtworkText>
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   header: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   avatar: { borderRadius: '50%', backgroundColor: PAPER },
-  grid: { flex: 1, justifyContent: 'center' },
+  grid: { flex: 1, justifyContent: 'space-evenly' },
   row: { flexDirection: 'row', justifyContent: 'center' },
   statistic: { flex: 1, alignItems: 'center' },
 });

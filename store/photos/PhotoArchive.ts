@@ -56,21 +56,24 @@ export class PhotoArchive {
       const existingPhoto = await this.findSessionPhoto(photo);
       if (existingPhoto) return existingPhoto;
 
-      await photoFiles.importFile(await capture.exportJpeg(ORIGINAL_MAX_WIDTH_PX), photo.filePath);
-      await photoFiles.importFile(await capture.exportJpeg(THUMBNAIL_WIDTH_PX), photo.thumbnailPath);
-      await this.updateMonth(month, (photos) => [...photos, photo]);
-      return photo;
+      try {
+        await photoFiles.importFile(await capture.exportJpeg(ORIGINAL_MAX_WIDTH_PX), photo.filePath);
+        await photoFiles.importFile(await capture.exportJpeg(THUMBNAIL_WIDTH_PX), photo.thumbnailPath);
+        await this.updateMonth(month, (photos) => [...photos, photo]);
+        return photo;
+      } catch (error) {
+        await this.deleteFiles(photo);
+        throw error;
+      }
     });
   }
 
   deletePhoto(photo: WakePhoto): Promise<void> {
-    const { photoFiles } = this.context.services;
     const month = toMonth(photo.date);
 
     return this.applyChange([month], async () => {
       await this.updateMonth(month, (photos) => photos.filter(({ id }) => id !== photo.id));
-      // A file may be missing already. One that cannot be deleted now is an orphan for the repair.
-      await Promise.allSettled(listFilePaths(photo).map((path) => photoFiles.deleteFile(path)));
+      await this.deleteFiles(photo);
     });
   }
 
@@ -111,6 +114,13 @@ export class PhotoArchive {
     if (this.isConsistent) {
       await repository.updateRecords(PHOTO_INDEX_COLLECTION, () => [{ ranges: get().photoRanges }]);
     }
+  }
+
+  /** A file may be missing already. One that cannot be deleted now is an orphan for the repair. */
+  private async deleteFiles(photo: WakePhoto): Promise<void> {
+    await Promise.allSettled(
+      listFilePaths(photo).map((path) => this.context.services.photoFiles.deleteFile(path)),
+    );
   }
 
   private async deleteOrphanFiles(month: string): Promise<void> {
