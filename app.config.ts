@@ -77,8 +77,15 @@ export default function buildAppConfig({ config }: ConfigContext): Partial<ExpoC
           enableBackgroundPlayback: false,
         },
       ],
-      // java.time, which resolves daylight-saving changes as JavaScript does, needs API 26.
-      ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+      [
+        'expo-build-properties',
+        {
+          // java.time, which resolves daylight-saving changes as JavaScript does, needs API 26.
+          android: { minSdkVersion: 26 },
+          // An app built with the iOS 27 SDK crashes at launch unless it uses the UIScene life cycle.
+          ios: { enableSceneSupport: true },
+        },
+      ],
       [
         'expo-camera',
         {

@@ -36,9 +36,21 @@ describe('Info.plist', () => {
     expect(readPlist('Info.plist').UIBackgroundModes).toBeUndefined();
   });
 
+  test('declares the scene delegate that the iOS 27 SDK requires', () => {
+    const { UISceneConfigurations } = readPlist('Info.plist').UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
   test('follows the system appearance', () => {
     expect(readPlist('Info.plist').UIUserInterfaceStyle).toBe('Automatic');
   });
+});
+
+test('the app delegate leaves starting React Native to the scene delegate', () => {
+  expect(readText('Pandawn/AppDelegate.swift')).not.toContain('startReactNative');
 });
 
 test('the only entitlement is for time-sensitive notifications', () => {
