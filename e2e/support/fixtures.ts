@@ -6,6 +6,7 @@ const LIBRARY_MESSAGES = [
   /"shadow\*" style props are deprecated/,
   /`useNativeDriver` is not supported/,
   /BackHandler is not supported on web/,
+  /^No available adapters\.$/,
   /Failed to create default WebGPU device/,
   /^(INFO|WARNING): (\[\w+\.cc:\d+\]|Created TensorFlow Lite)/,
 ];
