@@ -1,5 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
 import { ChallengeScreen } from '@/components/challenge/ChallengeScreen';
 import { EmergencyStopDialog } from '@/components/ringing/EmergencyStopDialog';
@@ -8,12 +7,16 @@ import { RingingHeader } from '@/components/ringing/RingingHeader';
 import { LightTheme } from '@/components/ui/LightTheme';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAlarmSound } from '@/hooks/useAlarmSound';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useCamera } from '@/hooks/useCamera';
 import { useEmergencyStop } from '@/hooks/useEmergencyStop';
 import { useShowWhenLocked } from '@/hooks/useShowWhenLocked';
 import type { Verdict } from '@/recognition/challenge/verdict';
+
+/** Android Back would otherwise leave the app. */
+const ignoreBackPress = (): void => undefined;
 
 export function RingingScreen(): ReactElement | null {
   const ringing = useAppStore((state) => state.ringing);
@@ -26,13 +29,8 @@ export function RingingScreen(): ReactElement | null {
 
   useAlarmSound();
   useShowWhenLocked();
+  useAndroidBack(ignoreBackPress);
   useAnnouncement(emergencyStop.isAvailable ? 'Emergency stop is at the bottom of the screen.' : null);
-
-  useEffect(() => {
-    // Android Back would otherwise leave the app.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
 
   function handleVerdict({ hasFace }: Verdict, capturedAtMs: number): void {
     if (hasFace) startQuietPeriod();

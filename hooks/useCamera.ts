@@ -8,7 +8,7 @@ import { useServices } from './useServices';
 
 export const RETRY_DELAY_MS = 2000;
 /** Long enough for a hold, so that a camera which fails after every few frames still counts as failing. */
-const RECOVERY_DURATION_MS = 10_000;
+export const RECOVERY_DURATION_MS = 10_000;
 
 export type CameraFault = CaptureFault | 'cameraBusy';
 

@@ -6,7 +6,7 @@ import type { Recognizer } from './Recognizer';
 export const CAPTURE_TIMEOUT_MS = 5000;
 export const MODEL_TIMEOUT_MS = 30_000;
 /** Lets touches, timers and renders run, even when capture and inference block the JavaScript thread. */
-export const FRAME_DELAY_MS = 25;
+const FRAME_DELAY_MS = 25;
 
 export type CaptureFault = 'cameraFailed' | 'modelFailed';
 
@@ -56,6 +56,7 @@ async function processFrames(options: CaptureLoopOptions): Promise<CaptureFault 
 
     const capturedAtMs = performance.now();
     try {
+      if (signal.aborted) break;
       const observation = await resolveWithin(
         tracker.analyzeFrame(frame.image, getTarget()),
         MODEL_TIMEOUT_MS,

@@ -6,7 +6,7 @@ import { advanceTime, changeDevice, pressControl } from './renderApp';
 
 /** FakeCamera's default capture duration plus the capture loop's delay. */
 export const FRAME_INTERVAL_MS = 125;
-const ENROLMENT_DURATION_MS = 4000;
+export const ENROLMENT_DURATION_MS = 4000;
 
 /** Shows a scene to the open camera for `durationMs`. */
 export async function showScene(device: FakeServices, sceneId: SceneId, durationMs = FRAME_INTERVAL_MS) {

@@ -3,12 +3,9 @@ import type { ReactElement } from 'react';
 import type { CameraFault } from '@/hooks/useCamera';
 
 import { Instruction, type InstructionText } from './Instruction';
-import { Button } from '../ui/Button';
 
 interface CameraFaultMessageProps {
   fault: CameraFault;
-  isRetrying: boolean;
-  onRetry: () => void;
 }
 
 const FAULT_TEXTS: Record<CameraFault, InstructionText> = {
@@ -23,11 +20,6 @@ const FAULT_TEXTS: Record<CameraFault, InstructionText> = {
   },
 };
 
-export function CameraFaultMessage({ fault, isRetrying, onRetry }: CameraFaultMessageProps): ReactElement {
-  return (
-    <>
-      <Instruction {...FAULT_TEXTS[fault]} titleVariant="heading" />
-      <Button label="Try again" icon="refresh" isBusy={isRetrying} onPress={onRetry} />
-    </>
-  );
+export function CameraFaultMessage({ fault }: CameraFaultMessageProps): ReactElement {
+  return <Instruction {...FAULT_TEXTS[fault]} titleVariant="heading" />;
 }

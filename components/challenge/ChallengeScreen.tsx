@@ -11,6 +11,7 @@ import { ChallengeView } from './ChallengeView';
 import { Footnote } from './Footnote';
 import { CameraPermissionScreen } from '../camera/CameraPermissionScreen';
 import { LightScreen } from '../camera/LightScreen';
+import { RetryButton } from '../camera/RetryButton';
 
 interface ChallengeScreenProps extends ChallengeListeners {
   camera: CameraSession;
@@ -46,8 +47,15 @@ export function ChallengeScreen({
     );
   }
 
+  const faultFooter = (
+    <>
+      <RetryButton camera={camera} />
+      {footer}
+    </>
+  );
+
   return (
-    <LightScreen header={header} footer={footer}>
+    <LightScreen header={header} footer={camera.fault ? faultFooter : footer}>
       {children}
       <ChallengeView
         camera={camera}

@@ -39,7 +39,7 @@ export function ChallengeView({ camera, challenge, ...listeners }: ChallengeView
         </View>
       </View>
       {camera.fault ? (
-        <CameraFaultMessage fault={camera.fault} isRetrying={camera.isOpen} onRetry={camera.retryNow} />
+        <CameraFaultMessage fault={camera.fault} />
       ) : (
         <>
           <View style={[styles.ring, { marginTop: -ringSize / 2 - SPACING.md }]}>

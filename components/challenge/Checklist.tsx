@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { INK, PAPER, TINTS } from '@/constants/colors';
 import { CORNERS, OUTLINE_WIDTH, SPACING } from '@/constants/layout';
 import type { ChallengeFeedback } from '@/hooks/useChallenge';
+import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import type { Challenge } from '@/recognition/challenge/verdict';
 
 import { AppText } from '../ui/AppText';
@@ -20,8 +21,6 @@ interface ConditionProps {
 }
 
 const HAND_LABELS = { 1: ['V-sign'], 2: ['First V', 'Second V'] };
-/** The chips cover the picture, and the status line says the same at full size. */
-const MAX_TEXT_SCALE = 1.3;
 
 /** One chip for each condition of the challenge, along the top of the picture. */
 export function Checklist({ challenge, feedback }: ChecklistProps): ReactElement {
@@ -39,6 +38,8 @@ export function Checklist({ challenge, feedback }: ChecklistProps): ReactElement
 }
 
 function Condition({ label, isMet }: ConditionProps): ReactElement {
+  const isSmallPhone = useIsSmallPhone();
+
   return (
     <View
       accessible
@@ -47,9 +48,7 @@ function Condition({ label, isMet }: ConditionProps): ReactElement {
       style={[styles.chip, isMet && styles.metChip]}
     >
       <Icon name={isMet ? 'checkmark-circle' : 'ellipse-outline'} size={18} />
-      <AppText variant="detailBold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        {label}
-      </AppText>
+      <AppText variant={isSmallPhone ? 'caption' : 'detailBold'}>{label}</AppText>
     </View>
   );
 }
@@ -63,7 +62,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: 6,
   },
   chip: {
     ...CORNERS.control,

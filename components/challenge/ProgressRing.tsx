@@ -56,7 +56,6 @@ export function ProgressRing({ size, holdStartedAtMs, isLoading }: ProgressRingP
           <Circle {...RING} stroke={colors.surfaceVariant} />
           <AnimatedCircle
             {...RING}
-            testID="progress-ring-fill"
             stroke={colors.progress}
             strokeLinecap="round"
             strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}

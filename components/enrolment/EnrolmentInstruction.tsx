@@ -16,7 +16,7 @@ interface EnrolmentInstructionProps {
 
 const READY_TEXT: InstructionText = {
   title: 'Fill the oval',
-  hint: "Take off any glasses, so you look the way you do when you've just woken up.",
+  hint: 'Take off any glasses, so you look as you do when you wake up',
 };
 
 const POSE_TITLES: Record<PosePromptId, string> = {

@@ -19,7 +19,7 @@ const OVAL_OUTLINE_WIDTH = 3;
 const SEGMENT_WIDTH = 9;
 /** From the oval to the centre line of the segments. */
 const SEGMENT_OFFSET = 14;
-const SEGMENT_GAP_TURNS = 0.022;
+const SEGMENT_GAP_TURNS = 0.026;
 
 /** Returns a clockwise arc of at most half a turn around the origin. Turns start at the top. */
 function getArcPath({ x, y }: Radii, startTurns: number, endTurns: number): string {

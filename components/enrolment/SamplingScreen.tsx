@@ -9,6 +9,7 @@ import { CameraFaultMessage } from '../camera/CameraFaultMessage';
 import { CameraFeed } from '../camera/CameraFeed';
 import { CameraPermissionScreen } from '../camera/CameraPermissionScreen';
 import { LightScreen } from '../camera/LightScreen';
+import { RetryButton } from '../camera/RetryButton';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
@@ -21,7 +22,6 @@ interface SamplingScreenProps {
 export function SamplingScreen({ header, skipButton, onSaved }: SamplingScreenProps): ReactElement {
   const camera = useCamera();
   const { feedback, consumer, startSampling } = useEnrolment(onSaved);
-  const canStart = feedback === null || feedback.refusalReason === 'personChanged';
 
   if (!camera.hasPermission) {
     return (
@@ -33,26 +33,37 @@ export function SamplingScreen({ header, skipButton, onSaved }: SamplingScreenPr
     );
   }
 
+  function renderMainButton(): ReactElement | null {
+    if (camera.fault) return <RetryButton camera={camera} />;
+    if (!feedback) return <Button label="Start" onPress={startSampling} />;
+    if (feedback.refusalReason !== 'personChanged') return null;
+    return <Button label="Start again" onPress={startSampling} />;
+  }
+
+  const mainButton = renderMainButton();
+  const footer = (mainButton ?? skipButton) && (
+    <>
+      {mainButton}
+      {skipButton}
+    </>
+  );
+
   return (
-    <LightScreen header={header} footer={skipButton}>
+    <LightScreen header={header} footer={footer}>
       <CameraFeed camera={camera} consumer={consumer}>
         <OvalGuide sampleCount={feedback?.sampleCount ?? 0} />
       </CameraFeed>
       {camera.fault ? (
-        <CameraFaultMessage fault={camera.fault} isRetrying={camera.isOpen} onRetry={camera.retryNow} />
+        <CameraFaultMessage fault={camera.fault} />
       ) : (
-        <>
-          <EnrolmentInstruction feedback={feedback} />
-          {canStart ? (
-            <Button label={feedback ? 'Start again' : 'Start'} onPress={startSampling} />
-          ) : (
-            <Notice
-              kind="info"
-              icon="shield-checkmark"
-              message="No picture is kept, only numbers that describe your face."
-            />
-          )}
-        </>
+        <EnrolmentInstruction feedback={feedback} />
+      )}
+      {!mainButton && (
+        <Notice
+          kind="info"
+          icon="shield-checkmark"
+          message="No picture is kept, only numbers that describe your face."
+        />
       )}
     </LightScreen>
   );

@@ -5,9 +5,9 @@ import { TINTS } from '@/constants/colors';
 import { CORNERS, OUTLINE_WIDTH, SPACING } from '@/constants/layout';
 import { FONTS, TEXT_VARIANTS } from '@/constants/typography';
 import { EMERGENCY_SENTENCE, matchesEmergencySentence } from '@/domain/ringing/emergencyStop';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 
+import { FieldError } from '../editor/FieldError';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -19,15 +19,12 @@ interface EmergencyStopDialogProps {
   onDismiss: () => void;
 }
 
-const MISMATCH_MESSAGE = "That's not quite the sentence. Check each word.";
-
 export function EmergencyStopDialog({ onConfirm, onDismiss }: EmergencyStopDialogProps): ReactElement {
   const colors = useColors();
   const [typedText, setTypedText] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isMatching = matchesEmergencySentence(typedText);
-  const error = wasSubmitted && !isMatching ? MISMATCH_MESSAGE : null;
-  useAnnouncement(error);
+  const hasError = wasSubmitted && !isMatching;
 
   function submitSentence(): void {
     setWasSubmitted(true);
@@ -53,16 +50,16 @@ export function EmergencyStopDialog({ onConfirm, onDismiss }: EmergencyStopDialo
         onSubmitEditing={submitSentence}
         multiline
         submitBehavior="blurAndSubmit"
-        returnKeyType="done"
+        enterKeyHint="done"
+        selectionColor={colors.progress}
         autoComplete="off"
         maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
-        style={[styles.input, { color: colors.text, borderColor: error ? colors.errorText : colors.outline }]}
+        style={[
+          styles.input,
+          { color: colors.text, borderColor: hasError ? colors.errorText : colors.outline },
+        ]}
       />
-      {error && (
-        <AppText variant="detailBold" color="errorText">
-          {error}
-        </AppText>
-      )}
+      {hasError && <FieldError message="That's not quite it. Check each word." />}
       <Button variant="destructive" label="Stop alarm" onPress={submitSentence} />
       <TextButton label="Keep trying" onPress={onDismiss} />
     </Dialog>

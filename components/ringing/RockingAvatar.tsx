@@ -6,13 +6,14 @@ import { PandaAvatar } from '../ui/PandaAvatar';
 interface RockingAvatarProps {
   avatarId: number;
   size: number;
+  tint?: string;
 }
 
 const MAX_ANGLE_DEGREES = 9;
 const SWING_DURATION_MS = 420;
 
 /** Reanimated keeps it still when Reduce Motion is on. */
-export function RockingAvatar({ avatarId, size }: RockingAvatarProps): ReactElement {
+export function RockingAvatar(avatarProps: RockingAvatarProps): ReactElement {
   const angleDegrees = useSharedValue(-MAX_ANGLE_DEGREES);
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angleDegrees.get()}deg` }] }));
 
@@ -22,7 +23,7 @@ export function RockingAvatar({ avatarId, size }: RockingAvatarProps): ReactElem
 
   return (
     <Animated.View style={rotationStyle}>
-      <PandaAvatar avatarId={avatarId} size={size} />
+      <PandaAvatar {...avatarProps} />
     </Animated.View>
   );
 }

@@ -2,7 +2,6 @@ import type { CameraPreviewProps } from '@/services/Camera';
 import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-
 import { WebcamFrameSource } from './WebcamFrameSource';
 
 const VIDEO_CONSTRAINTS: MediaTrackConstraints = { facingMode: 'user', width: 960, height: 720 };

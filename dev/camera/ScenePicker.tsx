@@ -1,4 +1,3 @@
-
 import { Touchable } from '@/components/ui/Touchable';
 import { INK, LIGHT_COLORS, PAPER } from '@/constants/colors';
 import { CORNERS, OUTLINE_WIDTH } from '@/constants/layout';

@@ -3,7 +3,6 @@ import { Image } from 'expo-image';
 import { type ReactElement, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-
 import type { FakeCamera } from '../FakeCamera';
 import { drawScene } from './drawScene';
 import { ScenePicker } from './ScenePicker';
