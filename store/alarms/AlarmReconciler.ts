@@ -1,12 +1,15 @@
 import { Mutex } from 'async-mutex';
 
+import { listTriggerIds } from '@/domain/alarms/triggers/pendingTriggers';
+
 import type { SliceContext } from '../SliceContext';
 import { syncAlarmLimit } from './alarmAccess';
 import { AlarmStorage } from './AlarmStorage';
 import { attemptTwice } from './attemptTwice';
 import { archiveOldSessions } from './sessionArchive';
+import { setIfChanged } from './stateUpdates';
 import { syncSessions } from './syncSessions';
-import { listTriggerIds, syncTriggers } from './syncTriggers';
+import { syncTriggers } from './syncTriggers';
 
 /** Runs one reconciliation at a time. Every change to alarms and triggers happens inside one. */
 export class AlarmReconciler {
@@ -53,7 +56,7 @@ export class AlarmReconciler {
   }
 
   private async readSchedulerStatus(): Promise<void> {
-    const { get, set, services } = this.context;
+    const { get, services } = this.context;
     const { scheduler } = services;
 
     const [alarmMode, isVolumeLow] = await Promise.all([
@@ -61,7 +64,7 @@ export class AlarmReconciler {
       attemptTwice(() => scheduler.isVolumeLow()),
     ]);
     // iOS reports the media volume, which its system alarm does not use.
-    set({ isAlarmVolumeLow: scheduler.platform === 'android' && isVolumeLow === true });
+    setIfChanged(this.context, 'isAlarmVolumeLow', scheduler.platform === 'android' && isVolumeLow === true);
     if (alarmMode && alarmMode !== get().settings.alarmMode) await get().updateSettings({ alarmMode });
   }
 }

@@ -3,7 +3,7 @@ import type { RingSession } from '@/domain/ringing/ringSession';
 
 import type { SliceContext } from '../SliceContext';
 import { ALARMS_COLLECTION, RECENT_SESSIONS_COLLECTION } from './collections';
-import { keepIdentities } from './keepIdentities';
+import { setAlarms, setSessions } from './stateUpdates';
 import { StoredList } from './StoredList';
 
 /** Moves the alarms and the recent sessions between the store and storage. No method rejects. */
@@ -34,7 +34,7 @@ export class AlarmStorage {
     // A session in memory is newer than its stored copy if a write has failed.
     const sessions = [...storedSessions, ...this.context.get().recentSessions];
     const sessionsById = new Map(sessions.map((session) => [session.id, session]));
-    this.context.set({ recentSessions: [...sessionsById.values()] });
+    setSessions(this.context, [...sessionsById.values()]);
   }
 
   /** Applies a user's change only if it is stored, and tells the user otherwise. */
@@ -57,8 +57,4 @@ export class AlarmStorage {
       // The next reconciliation writes again, and after a restart it derives the same state.
     }
   }
-}
-
-export function setAlarms({ get, set }: SliceContext, alarms: Alarm[]): void {
-  set({ alarms: keepIdentities(get().alarms, sortAlarms(alarms)) });
 }

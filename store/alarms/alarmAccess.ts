@@ -4,7 +4,7 @@ import { ACCESS_BY_TIER, type FeatureAccess, getFeatureAccess } from '@/domain/m
 import type { AppState } from '../AppState';
 import { ENTITLEMENT_COLLECTION } from '../membershipSlice';
 import type { SliceContext } from '../SliceContext';
-import { setAlarms } from './AlarmStorage';
+import { setAlarms } from './stateUpdates';
 
 /** Returns the access under which saved alarms ring. An unreadable entitlement takes nothing away. */
 export function getRingingAccess(state: AppState, now: Date): FeatureAccess {

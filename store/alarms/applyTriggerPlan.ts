@@ -17,7 +17,7 @@ export async function applyTriggerPlan(
   scheduler: AlarmScheduler,
   planned: readonly Trigger[],
   pending: readonly PendingTrigger[],
-  canCancel: (trigger: PendingTrigger) => boolean,
+  canCancel: (triggerId: string) => boolean,
 ): Promise<PlanResult> {
   const { missing, obsoleteIds } = diffTriggers(planned, pending, canCancel);
   const pendingIds = new Set(pending.map(({ id }) => id));

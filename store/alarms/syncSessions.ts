@@ -8,13 +8,13 @@ import { includesSession, isSessionOpen, type SessionKey } from '@/domain/ringin
 
 import type { SliceContext } from '../SliceContext';
 import { getRingingAccess } from './alarmAccess';
-import { type AlarmStorage, setAlarms } from './AlarmStorage';
+import type { AlarmStorage } from './AlarmStorage';
 import { attemptTwice } from './attemptTwice';
-import { keepIdentities } from './keepIdentities';
+import { setAlarms, setSessions } from './stateUpdates';
 
 /** Opens and ends sessions by the clock and the scheduler, then updates the alarms that they belong to. */
 export async function syncSessions(context: SliceContext, storage: AlarmStorage, now: Date): Promise<void> {
-  const { get, set, services } = context;
+  const { get, services } = context;
   const snapshot = await attemptTwice(() => services.scheduler.getSnapshot());
 
   // A dismissal does not wait for reconciliation, so no await may separate this read from the write.
@@ -29,7 +29,7 @@ export async function syncSessions(context: SliceContext, storage: AlarmStorage,
     access,
     now,
   });
-  set({ recentSessions: keepIdentities(recentSessions, sessions) });
+  setSessions(context, sessions);
   setAlarms(context, advanceAlarms(alarms, sessions, now));
 
   await publishRinging(context);

@@ -14,11 +14,12 @@ interface TriggerDiff {
 export function diffTriggers(
   planned: readonly Trigger[],
   pending: readonly PendingTrigger[],
-  canCancel: (trigger: PendingTrigger) => boolean,
+  canCancel: (triggerId: string) => boolean,
 ): TriggerDiff {
   const plannedIds = new Set(planned.map(({ id }) => id));
   const pendingIds = new Set(pending.map(({ id }) => id));
-  const isObsolete = (trigger: PendingTrigger): boolean => !plannedIds.has(trigger.id) && canCancel(trigger);
+  const isObsolete = (trigger: PendingTrigger): boolean =>
+    !plannedIds.has(trigger.id) && canCancel(trigger.id);
 
   const remainingNotifications = pending.filter(
     (trigger) => trigger.mode === 'notification' && !isObsolete(trigger),

@@ -1,4 +1,4 @@
-import { v5 as createNameBasedUuid } from 'uuid';
+import { parse as parseUuid, v5 as createNameBasedUuid } from 'uuid';
 
 import type { FeatureAccess } from '../../membership/featureAccess';
 import type { RingSession } from '../../ringing/ringSession';
@@ -36,7 +36,7 @@ interface TriggerPlan {
   hasDroppedAlerts: boolean;
 }
 
-const TRIGGER_ID_NAMESPACE = '6f1c0b52-8f0e-4c57-9a41-3d2b7e95c8a4';
+const TRIGGER_ID_NAMESPACE = parseUuid('6f1c0b52-8f0e-4c57-9a41-3d2b7e95c8a4');
 
 /** Returns every trigger that the scheduler should hold. Equal input gives equal ids. */
 export function planTriggers(input: PlanInput): TriggerPlan {

@@ -2,11 +2,11 @@ import type { AlarmMode, AlarmPlatform, Alert, Trigger } from '@/domain/alarms/t
 import { includesSession, type SessionKey } from '@/domain/ringing/ringSession';
 import type { SchedulerSnapshot } from '@/domain/ringing/schedulerSnapshot';
 
-import type { AlarmFacility, AlarmScheduler } from '../../AlarmScheduler';
-import type { Clock } from '../../Clock';
 import { NotificationFacility } from './NotificationFacility';
 import type { NotificationsBinding } from './NotificationsBinding';
 import { type SchedulingBinding, SystemAlarmFacility } from './SystemAlarmFacility';
+import type { AlarmFacility, AlarmScheduler } from '../../AlarmScheduler';
+import type { Clock } from '../../Clock';
 
 /** From 0 to 1. A lower volume may not wake a sleeper. */
 const MIN_AUDIBLE_VOLUME = 0.25;

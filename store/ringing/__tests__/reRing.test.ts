@@ -48,6 +48,15 @@ describe.each(['android', 'ios'] as const)('a lock-screen stop on %s', (platform
     expect(app.state.recentSessions).toMatchObject([{ state: 'snoozedBySwipe', reRingCount: 50 }]);
   });
 
+  it('is ignored after the V-sign', async () => {
+    const app = await launchRingingApp({ platform, alarms: [buildAlarm({ repeat: 'once' })] });
+    await app.completeHold();
+
+    await app.stopFromLockScreen();
+
+    expect(listFiringTimes(app.device)).toEqual([]);
+  });
+
   it('leaves a one-time alarm enabled', async () => {
     const app = await stopWhileClosed(['07:00:12']);
 
@@ -82,6 +91,31 @@ describe.each(ALARM_CONFIGURATIONS)('on $platform in $mode mode', (configuration
 
     expect(getAlarmPlayback(app.device)).not.toBeNull();
   });
+});
+
+describe('on Android', () => {
+  it('resumes the sound after a reboot, with the app closed', async () => {
+    const app = await launchRingingApp();
+    app.quitApp();
+    app.scheduler.powerOff();
+    await app.advanceTimeTo('2027-01-11T07:03');
+
+    app.scheduler.powerOn();
+
+    expect(getAlarmPlayback(app.device)).not.toBeNull();
+  });
+
+  it.each(['notifications', 'camera'] as const)(
+    'shows Ringing at launch without the %s permission',
+    async (kind) => {
+      const app = await launchAlarmApp();
+      app.device.permissions.statuses[kind] = 'blocked';
+
+      await app.restartApp('2027-01-11T07:00:05');
+
+      expect(app.state.ringing).not.toBeNull();
+    },
+  );
 });
 
 describe('when iOS skips the stop intent', () => {
