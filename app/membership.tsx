@@ -1,6 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactElement, useState } from 'react';
 
+import { MemberBenefits } from '@/components/membership/MemberBenefits';
 import { type CompletedTransaction, MembershipWelcome } from '@/components/membership/MembershipWelcome';
 import { Paywall } from '@/components/membership/Paywall';
 import { TransactionProblemDialog } from '@/components/membership/TransactionProblemDialog';
@@ -39,15 +40,14 @@ export function MembershipScreen({ navigation, route }: RootScreenProps<'Members
     }
   }
 
-  if (completedTransaction) {
-    return (
-      <MembershipWelcome
-        tier={tier}
-        transaction={completedTransaction}
-        onContinue={() => navigation.goBack()}
-      />
-    );
+  function closeScreen(): void {
+    navigation.goBack();
   }
+
+  if (completedTransaction) {
+    return <MembershipWelcome {...completedTransaction} tier={tier} onDone={closeScreen} />;
+  }
+  if (tier === 'svip') return <MemberBenefits title="You have it all" onDone={closeScreen} />;
 
   return (
     <>
@@ -55,7 +55,7 @@ export function MembershipScreen({ navigation, route }: RootScreenProps<'Members
         feature={route.params?.feature}
         onBuy={(productId) => void buyProduct(productId).then((outcome) => showOutcome('purchase', outcome))}
         onRestore={() => void restorePurchases().then((outcome) => showOutcome('restore', outcome))}
-        onClose={() => navigation.goBack()}
+        onClose={closeScreen}
       />
       {visibleProblem && (
         <TransactionProblemDialog {...visibleProblem} onDismiss={() => setVisibleProblem(undefined)} />

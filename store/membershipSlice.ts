@@ -75,7 +75,8 @@ export function createMembershipSlice({ get, set, repository, services }: SliceC
     set({ pendingTransaction: kind });
     const requestedAt = clock.getNow();
     const result = await sendRequest();
-    if (result.status === 'success') await applyMembership(result.membership, requestedAt);
+    // The entitlement changes synchronously; the outcome does not wait for storage or rescheduling.
+    if (result.status === 'success') void applyMembership(result.membership, requestedAt);
     set({ pendingTransaction: null });
     return result.status;
   }

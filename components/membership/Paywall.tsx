@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { type PaidFeature, unlocksFeature } from '@/domain/membership/featureAccess';
 import { findDefaultProduct, listOfferedProductIds, type ProductId } from '@/domain/membership/products';
@@ -8,10 +7,10 @@ import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import { useProducts } from '@/hooks/useProducts';
 import { selectFeatureAccess, selectHasSubscription } from '@/store/membershipSlice';
 
-import { CurrentPlan } from './CurrentPlan';
-import { MembershipHeader } from './MembershipHeader';
-import { formatBuyLabel, formatProductTerms } from './membershipText';
+import { CurrentPlanCard } from './CurrentPlanCard';
+import { describePlan, formatBuyLabel, formatProductTerms } from './membershipText';
 import { PAID_FEATURES } from './paidFeatures';
+import { PaywallHeader } from './PaywallHeader';
 import { PlanPicker } from './PlanPicker';
 import { StoreUnavailableCard } from './StoreUnavailableCard';
 import { TierComparison } from './TierComparison';
@@ -32,36 +31,27 @@ const PENDING_LABELS = { purchase: 'Waiting for the store…', restore: 'Restori
 
 export function Paywall({ feature, onBuy, onRestore, onClose }: PaywallProps): ReactElement {
   const { tier } = useAppStore(selectFeatureAccess);
-  const hasPurchased = useAppStore((state) => state.entitlement.source !== null);
   const hasSubscription = useAppStore(selectHasSubscription);
-  const offeredIds = useAppStore(useShallow((state) => listOfferedProductIds(state.entitlement, state.now)));
+  const entitlement = useAppStore((state) => state.entitlement);
+  const now = useAppStore((state) => state.now);
   const pendingTransaction = useAppStore((state) => state.pendingTransaction);
   const isSmallPhone = useIsSmallPhone();
   const { isLoading, products, retryCount, retryRequest } = useProducts();
   const [chosenId, setChosenId] = useState<ProductId | null>(null);
 
-  const hasOffers = offeredIds.length > 0;
+  const hasPurchased = entitlement.source !== null;
   const isBusy = isLoading || pendingTransaction !== null;
+  const offeredIds = listOfferedProductIds(entitlement, now);
   const offers = offeredIds.flatMap((offeredId) => products.filter(({ id }) => id === offeredId));
   const selectedOffer = offers.find(({ id }) => id === chosenId) ?? findDefaultProduct(offers, feature);
   const lockedFeature = PAID_FEATURES.find(({ id }) => id === feature && !unlocksFeature(tier, id));
   // Where the comparison would push the plans off the screen, it follows them.
   const isComparisonFirst = !hasPurchased && !isSmallPhone;
 
-  function renderPrimaryButton(): ReactElement {
-    if (pendingTransaction)
-      return <Button isBusy label={PENDING_LABELS[pendingTransaction]} onPress={onClose} />;
-    if (!hasOffers) return <Button label="Done" onPress={onClose} />;
-    if (selectedOffer)
-      return <Button label={formatBuyLabel(selectedOffer)} onPress={() => onBuy(selectedOffer.id)} />;
-    return (
-      <Button
-        isBusy={isLoading}
-        icon="refresh"
-        label={isLoading ? 'Loading prices…' : 'Try again'}
-        onPress={retryRequest}
-      />
-    );
+  function getPrimaryLabel(): string {
+    if (pendingTransaction) return PENDING_LABELS[pendingTransaction];
+    if (isLoading) return 'Loading prices…';
+    return selectedOffer ? formatBuyLabel(selectedOffer) : 'Try again';
   }
 
   function renderPlans(): ReactElement {
@@ -78,22 +68,27 @@ export function Paywall({ feature, onBuy, onRestore, onClose }: PaywallProps): R
 
   return (
     <Screen
-      header={<MembershipHeader tier={tier} onClose={onClose} />}
+      header={<PaywallHeader isCompact={hasPurchased} onClose={onClose} />}
       footer={
         <>
-          {renderPrimaryButton()}
-          {hasOffers && <TextButton label="Restore purchases" disabled={isBusy} onPress={onRestore} />}
+          <Button
+            label={getPrimaryLabel()}
+            icon={selectedOffer ? undefined : 'refresh'}
+            isBusy={isBusy}
+            onPress={selectedOffer ? () => onBuy(selectedOffer.id) : retryRequest}
+          />
+          <TextButton label="Restore purchases" disabled={isBusy} onPress={onRestore} />
         </>
       }
     >
+      {hasPurchased && <CurrentPlanCard {...describePlan(entitlement, now)} />}
       {lockedFeature && (
         <AppText color="textSecondary" align="center">
           {lockedFeature.benefit}, with {unlocksFeature('vip', lockedFeature.id) ? 'VIP' : 'SVIP'}
         </AppText>
       )}
-      {hasPurchased && <CurrentPlan />}
       {isComparisonFirst && <TierComparison highlightedFeature={feature} />}
-      {hasOffers && renderPlans()}
+      {renderPlans()}
       {selectedOffer && (
         <AppText variant="detail" color="textSecondary" align="center">
           {formatProductTerms(selectedOffer, hasSubscription)}

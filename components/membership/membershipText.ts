@@ -4,7 +4,7 @@ import type { Entitlement, Tier } from '@/domain/membership/entitlement';
 import { getPlanStatus, RENEWAL_GRACE_DAYS } from '@/domain/membership/planStatus';
 import { type Product, PRODUCT_TIERS } from '@/domain/membership/products';
 
-interface PlanDescription {
+export interface PlanDescription {
   name: string;
   /** One short line. */
   summary: string;
@@ -30,7 +30,7 @@ export function describePlan(entitlement: Entitlement, now: Date): PlanDescripti
       return {
         name: 'Yearly VIP',
         summary: `Paid until ${formatDate(status.expiresAt)}`,
-        terms: `It renews each year until you cancel in your store account. If you're offline then, you keep VIP for ${RENEWAL_GRACE_DAYS} more days.`,
+        terms: `It renews each year until you cancel in your store account. If you're offline that day, you keep VIP for ${RENEWAL_GRACE_DAYS} more days.`,
       };
     case 'gracePeriod':
       return {
@@ -53,7 +53,7 @@ export function formatBuyLabel({ id, price }: Product): string {
 }
 
 export function formatProductTerms({ id, price }: Product, hasSubscription: boolean): string {
-  if (id === 'annualVip') return `Renews at ${price} a year until you cancel in your store account.`;
+  if (id === 'annualVip') return `Renews at ${price} a year.\nCancel any time in your store account.`;
   return `Pay once. ${hasSubscription ? CANCEL_SUBSCRIPTION_REMINDER : 'Yours for good.'}`;
 }
 

@@ -37,7 +37,7 @@ export const PAID_FEATURES: readonly FeatureDescription[] = [
     benefit: `All ${RINGTONES.length} ringtones`,
     quantities: { free: 1, paid: RINGTONES.length },
   },
-  { id: 'album', icon: 'download-outline', name: 'Save to album', benefit: 'One-tap saving to your album' },
+  { id: 'album', icon: 'download-outline', name: 'Save to album', benefit: 'Saving to your album' },
   { id: 'twoHand', icon: 'hand-left-outline', name: 'Two-hand challenge', benefit: 'The two-hand challenge' },
   { id: 'frames', icon: 'image-outline', name: 'Panda photo frames', benefit: 'Panda photo frames' },
   { id: 'collage', icon: 'images-outline', name: 'Monthly collage', benefit: 'A collage of every month' },

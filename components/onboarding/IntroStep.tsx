@@ -86,7 +86,7 @@ export function IntroStep({ onNext }: IntroStepProps): ReactElement {
         onScroll={(event) => handleScroll(event.nativeEvent)}
       >
         {PANELS.map((panel) => (
-          <View key={panel.scene} style={{ width }}>
+          <View key={panel.scene} style={[styles.page, { width }]}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panel}>
               <SceneMessage {...panel} titleVariant="title" />
             </ScrollView>
@@ -99,5 +99,6 @@ export function IntroStep({ onNext }: IntroStepProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  page: { flexGrow: 1, maxHeight: '100%' },
   panel: { flexGrow: 1, paddingHorizontal: SPACING.page, paddingVertical: SPACING.sm },
 });

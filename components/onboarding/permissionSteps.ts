@@ -20,7 +20,7 @@ export const PERMISSION_STEPS: readonly PermissionStepContent[] = [
     kind: 'camera',
     scene: 'camera',
     title: 'Let me see you',
-    purpose: 'The camera checks your face and your V-sign. Nothing leaves this phone.',
+    purpose: 'The camera checks your V-sign and face. Nothing ever leaves this phone.',
     subject: 'the camera',
     consequence: "You won't be able to stop a ringing alarm.",
     grantedTitle: 'The camera is allowed',

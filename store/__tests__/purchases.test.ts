@@ -7,6 +7,7 @@ describe('buyProduct', () => {
     const device = createDevice();
     const firstLaunch = await launchStore(device);
     await firstLaunch.getState().buyProduct('annualVip');
+    await jest.advanceTimersByTimeAsync(0);
 
     firstLaunch.quitApp();
     device.billing.outcome = 'unreachable';
@@ -43,6 +44,7 @@ describe('buyProduct', () => {
     const { getState } = await launchStore(device);
 
     await getState().buyProduct('annualVip');
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(device.scheduler.listPendingTriggers()).toMatchObject([{ ringtoneId: 3 }]);
   });
