@@ -9,7 +9,7 @@ import type { FakeServices } from '@/dev/FakeServices';
 export type FaultKind = 'failure' | 'outage' | 'restart';
 
 /** A service and the names of its asynchronous methods. */
-export interface FaultTarget {
+interface FaultTarget {
   service: object;
   methodNames: string[];
 }

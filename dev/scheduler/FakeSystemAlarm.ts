@@ -25,7 +25,7 @@ export interface FakeAlert {
   content: AlertContent;
 }
 
-export interface FakeSystemAlarmState {
+interface FakeSystemAlarmState {
   alerts: FakeAlert[];
   sessions: (SystemSession & { content: AlertContent })[];
   completedSessions: SessionKey[];

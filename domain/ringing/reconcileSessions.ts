@@ -29,7 +29,7 @@ interface SessionInput {
 }
 
 /** A session that has been silent for longer than this, with no re-ring pending, is missed. */
-export const SILENCE_TIMEOUT_MS = 15 * 60_000;
+const SILENCE_TIMEOUT_MS = 15 * 60_000;
 
 /** Returns `sessions` in agreement with the clock and the scheduler. It is idempotent. */
 export function reconcileSessions(input: SessionInput): RingSession[] {

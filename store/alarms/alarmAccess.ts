@@ -11,10 +11,10 @@ export function getRingingAccess(state: AppState, now: Date): FeatureAccess {
   return isEntitlementReadable(state) ? getFeatureAccess(state.entitlement, now) : ACCESS_BY_TIER.svip;
 }
 
-/** Applies the membership's alarm limit, but never during a ring or by an unreadable entitlement. */
+/** Applies the membership's alarm limit, but never during a ring or while the entitlement is in doubt. */
 export function syncAlarmLimit(context: SliceContext, now: Date): void {
   const state = context.get();
-  if (state.ringing || !isEntitlementReadable(state)) return;
+  if (state.ringing || state.isRenewalCheckPending || !isEntitlementReadable(state)) return;
   setAlarms(context, applyAlarmLimit(state.alarms, getFeatureAccess(state.entitlement, now).alarmLimit));
 }
 
