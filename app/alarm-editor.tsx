@@ -16,11 +16,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SPACING } from '@/constants/layout';
 import { findDraftErrors } from '@/domain/alarms/draft';
-import { getNextOccurrence } from '@/domain/alarms/occurrence';
 import type { ClockTime } from '@/domain/clockTime';
 import { useAlarmActions } from '@/hooks/useAlarmActions';
 import { useAlarmEditor } from '@/hooks/useAlarmEditor';
-import { useAppStore } from '@/hooks/useAppStore';
 
 import type { RootScreenProps } from './navigation/routes';
 
@@ -28,7 +26,6 @@ type DialogName = 'time' | 'delete' | 'discard';
 type FieldName = 'days' | 'label';
 
 export function AlarmEditorScreen({ navigation, route }: RootScreenProps<'AlarmEditor'>): ReactElement {
-  const now = useAppStore((state) => state.now);
   const { saveAlarm, deleteAlarm } = useAlarmActions();
   const scrollRef = useRef<ScrollView>(null);
   const fieldOffsetsRef = useRef<Record<FieldName, number>>({ days: 0, label: 0 });
@@ -88,11 +85,7 @@ export function AlarmEditorScreen({ navigation, route }: RootScreenProps<'AlarmE
       }
       footer={<Button label="Save" onPress={() => void handleSave()} />}
     >
-      <TimeCard
-        time={draft}
-        nextOccurrence={errors.days ? null : getNextOccurrence(draft, now)}
-        onPress={() => openDialog('time')}
-      />
+      <TimeCard draft={draft} onPress={() => openDialog('time')} />
       <OverLimitNotice alarmId={draft.id} />
       <View onLayout={(event) => (fieldOffsetsRef.current.days = event.nativeEvent.layout.y)}>
         <RepeatField rule={draft} hasError={errors.days !== undefined} onChange={updateDraft} />

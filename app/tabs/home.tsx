@@ -5,6 +5,7 @@ import { AlarmList } from '@/components/alarms/AlarmList';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { SPACING } from '@/constants/layout';
 import { useAlarmActions } from '@/hooks/useAlarmActions';
 import { useEditorRestoration } from '@/hooks/useAlarmEditor';
 import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
@@ -26,9 +27,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
             icon={isSmallPhone ? undefined : 'camera-outline'}
             label="Practice"
             onPress={() => navigation.navigate('Practice')}
-            style={styles.action}
+            style={styles.practice}
           />
-          <Button icon="add" label="Add alarm" onPress={addAlarm} style={styles.action} />
+          <Button icon="add" label="Add alarm" onPress={addAlarm} style={styles.add} />
         </View>
       }
     >
@@ -38,6 +39,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  action: { flexGrow: 1 },
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  practice: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  add: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
 });

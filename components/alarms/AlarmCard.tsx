@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingLeft: 14,
+    paddingRight: SPACING.xs,
     paddingVertical: 10,
   },
   compactSummary: { gap: SPACING.sm, paddingLeft: 10, paddingVertical: 6 },
@@ -119,5 +120,5 @@ const styles = StyleSheet.create({
   lock: { position: 'absolute', right: -2, bottom: -2 },
   text: { flex: 1, paddingBottom: 6 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
-  description: { flexShrink: 1 },
+  description: { maxWidth: '100%' },
 });

@@ -25,7 +25,7 @@ export function TimeText({ time, variant, color }: TimeTextProps): ReactElement 
         {digits}
       </AppText>
       {period && (
-        <AppText variant={variant === 'displayTime' ? 'heading' : 'section'} color={color}>
+        <AppText variant={variant === 'displayTime' ? 'heading' : 'button'} color={color}>
           {period}
         </AppText>
       )}

@@ -4,7 +4,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import peekingPanda from '@/assets/images/panda-peek.png';
 import { SPACING } from '@/constants/layout';
-import { type ClockTime, formatTime } from '@/domain/clockTime';
+import type { AlarmDraft } from '@/domain/alarms/alarm';
+import { findDraftErrors } from '@/domain/alarms/draft';
+import { getNextOccurrence } from '@/domain/alarms/occurrence';
+import { formatTime } from '@/domain/clockTime';
 import { formatCountdown, formatRelativeDay } from '@/domain/relativeTime';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useColors } from '@/hooks/useColors';
@@ -15,9 +18,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 
 interface TimeCardProps {
-  time: ClockTime;
-  /** Null while the draft has no day on which to ring. */
-  nextOccurrence: Date | null;
+  draft: AlarmDraft;
   onPress: () => void;
 }
 
@@ -26,20 +27,25 @@ const PANDA_SIZE = { width: 86, height: 56 };
 const PANDA_OVERHANG = 51;
 const PENCIL_SIZE = 40;
 
-export function TimeCard({ time, nextOccurrence, onPress }: TimeCardProps): ReactElement {
+export function TimeCard({ draft, onPress }: TimeCardProps): ReactElement {
   const colors = useColors();
   const now = useAppStore((state) => state.now);
   const uses24HourClock = useAppStore((state) => state.formats.uses24HourClock);
+  const isDisabled = useAppStore((state) =>
+    state.alarms.some(({ id, enabled }) => id === draft.id && !enabled),
+  );
 
+  const nextOccurrence = findDraftErrors(draft)?.days ? null : getNextOccurrence(draft, now);
+  const verb = isDisabled ? 'Save to ring' : 'Rings';
   const caption = nextOccurrence
-    ? `Rings ${formatRelativeDay(nextOccurrence, now)}, in `
+    ? `${verb} ${formatRelativeDay(nextOccurrence, now)}, in `
     : 'No day chosen yet';
   const countdown = nextOccurrence ? formatCountdown(nextOccurrence, now) : '';
 
   return (
     <Pressable
       role="button"
-      aria-label={`Time, ${formatTime(time, uses24HourClock)}. ${caption}${countdown}`}
+      aria-label={`Time, ${formatTime(draft, uses24HourClock)}. ${caption}${countdown}`}
       accessibilityHint="Changes the time"
       onPress={onPress}
       style={styles.target}
@@ -48,7 +54,7 @@ export function TimeCard({ time, nextOccurrence, onPress }: TimeCardProps): Reac
         <>
           <Card isPressed={pressed} style={styles.card}>
             <View style={styles.timeLine}>
-              <TimeText time={time} variant="displayTime" />
+              <TimeText time={draft} variant="displayTime" />
               <View style={[styles.pencil, { backgroundColor: colors.surfaceVariant }]}>
                 <Icon name="pencil" size={20} />
               </View>

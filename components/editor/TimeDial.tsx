@@ -1,15 +1,16 @@
 import { selectionAsync } from 'expo-haptics';
 import { type ReactElement, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { configureFonts, ThemeProvider, useTheme } from 'react-native-paper';
+import { configureFonts, ThemeProvider } from 'react-native-paper';
 import { TimePicker } from 'react-native-paper-dates';
 
-import type { AppTheme } from '@/constants/themes';
+import { LIGHT_COLORS, PAPER } from '@/constants/colors';
+import { LIGHT_THEME } from '@/constants/themes';
 import { FONTS } from '@/constants/typography';
 import type { ClockTime } from '@/domain/clockTime';
 import { setDayPeriod, type TimeUnit } from '@/domain/timeEntry';
 
-import { getRaisedStyle } from '../ui/outlineStyles';
+import { DialFrame } from './DialFrame';
 
 interface TimeDialProps {
   time: ClockTime;
@@ -26,9 +27,14 @@ const PORTRAIT_SIDE_PADDING = 12;
 /** Midway between the rings of 24-hour numbers. The library's own boundary cuts through the outer numbers. */
 const INNER_RING_RADIUS = 83;
 
-const DIAL_FONTS = configureFonts({
-  config: { fontFamily: FONTS.handwritten, fontWeight: 'normal', letterSpacing: 0 },
-});
+/** A green hand on a white face, in both themes. */
+const DIAL_THEME = {
+  ...LIGHT_THEME,
+  colors: { ...LIGHT_THEME.colors, primary: LIGHT_COLORS.successFill, surfaceVariant: PAPER },
+  fonts: configureFonts({
+    config: { fontFamily: FONTS.handwritten, fontWeight: 'normal', letterSpacing: 0 },
+  }),
+};
 
 /**
  * The dial of `TimePicker`. The library does not export the dial alone, so this crops away its fields, which
@@ -41,7 +47,6 @@ export function TimeDial({
   onChange,
   onHourChosen,
 }: TimeDialProps): ReactElement {
-  const theme = useTheme<AppTheme>();
   const [isPortraitLayout, setIsPortraitLayout] = useState(true);
   const touchRadiusRef = useRef(0);
 
@@ -62,8 +67,9 @@ export function TimeDial({
   }
 
   return (
-    <View aria-hidden style={[styles.rim, getRaisedStyle(theme.colors)]}>
+    <DialFrame>
       <View
+        aria-hidden
         testID="time-dial"
         onStartShouldSetResponderCapture={recordTouchRadius}
         onMoveShouldSetResponderCapture={recordTouchRadius}
@@ -75,7 +81,7 @@ export function TimeDial({
           }
           style={[styles.picker, isPortraitLayout && styles.portraitPicker]}
         >
-          <ThemeProvider theme={{ ...theme, fonts: DIAL_FONTS }}>
+          <ThemeProvider theme={DIAL_THEME}>
             <TimePicker
               inputType="picker"
               hours={time.hour}
@@ -88,12 +94,11 @@ export function TimeDial({
           </ThemeProvider>
         </View>
       </View>
-    </View>
+    </DialFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  rim: { alignSelf: 'center', borderRadius: DIAL_SIZE },
   crop: { width: DIAL_SIZE, height: DIAL_SIZE, borderRadius: DIAL_SIZE / 2, overflow: 'hidden' },
   picker: { position: 'absolute', right: 0, bottom: 0 },
   portraitPicker: { right: -PORTRAIT_SIDE_PADDING },

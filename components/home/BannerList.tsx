@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
@@ -13,8 +13,13 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+interface BannerListProps {
+  /** Shown while there is no banner. */
+  fallback: ReactNode;
+}
+
 /** Shows the most serious banner, and the others on request. */
-export function BannerList(): ReactElement | null {
+export function BannerList({ fallback }: BannerListProps): ReactNode {
   const navigation = useNavigation();
   const { setAlarmEnabled } = useAlarmActions();
   // The banners read nearly every slice.
@@ -26,7 +31,7 @@ export function BannerList(): ReactElement | null {
   }
 
   const banners = listBanners(appState, { navigation, enableAlarms });
-  if (banners.length === 0) return null;
+  if (banners.length === 0) return fallback;
 
   return (
     <View>

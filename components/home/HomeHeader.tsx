@@ -1,30 +1,43 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { getGreeting } from '@/domain/greeting';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 
 import { BannerList } from './BannerList';
-import { Greeting } from './Greeting';
+import { NextAlarmText } from './NextAlarmText';
 import { WeekStrip } from '../calendar/WeekStrip';
 import { StreakChip } from '../photos/StreakChip';
+import { AppText } from '../ui/AppText';
 
 export function HomeHeader(): ReactElement {
+  const greeting = useAppStore((state) => getGreeting(state.now));
   const hasAlarms = useAppStore((state) => state.alarms.length > 0);
+  const isSmallPhone = useIsSmallPhone();
+  const weekStrip = hasAlarms && <WeekStrip />;
 
   return (
     <View style={styles.header}>
-      <View style={styles.titleLine}>
-        <Greeting />
-        <StreakChip />
+      <View>
+        <View style={styles.titleLine}>
+          <AppText role="heading" variant={isSmallPhone ? 'heading' : 'title'} style={styles.title}>
+            {greeting}
+          </AppText>
+          <StreakChip />
+        </View>
+        <NextAlarmText />
       </View>
-      <BannerList />
-      {hasAlarms && <WeekStrip />}
+      {/* On a small phone, a banner and the week strip together would push the alarms off the screen. */}
+      <BannerList fallback={isSmallPhone && weekStrip} />
+      {!isSmallPhone && weekStrip}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingHorizontal: SPACING.page, paddingVertical: SPACING.md },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.page, paddingVertical: SPACING.sm },
+  titleLine: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { flex: 1 },
 });

@@ -24,8 +24,8 @@ export function findPracticeBanner(state: AppState, actions: BannerActions): Ban
   return {
     kind: 'info',
     icon: 'sparkles',
-    title: 'Try your V-sign',
-    message: 'Practise once before your first morning. Nothing rings.',
+    title: 'Have a go first',
+    message: 'Tap to practise your V-sign. Nothing rings and no photo is kept.',
     onPress: () => actions.navigation.navigate('Practice'),
     onDismiss: () => state.updateSettings({ practiceInvitationDone: true }),
   };
