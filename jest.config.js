@@ -27,6 +27,13 @@ module.exports = {
       displayName: 'screens',
       testMatch: ['**/__tests__/**/*.test.tsx'],
       preset: 'jest-expo',
+      // Metro loads these sources too. Babel cannot find the worklets in the CommonJS build.
+      moduleNameMapper: {
+        ...sharedConfig.moduleNameMapper,
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src/index.ts',
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+          'react-native-gesture-handler/src/components/$1',
+      },
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.ts'],

@@ -4,7 +4,7 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TINTS } from '@/constants/colors';
-import { CORNERS, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useColors } from '@/hooks/useColors';
@@ -55,7 +55,7 @@ export function ToastHost(): ReactElement | null {
 const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   wrapper: { top: 0 },
-  toast: { ...CORNERS.control, marginHorizontal: SPACING.lg },
+  toast: { borderRadius: 18, marginHorizontal: SPACING.lg },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   message: { flex: 1 },
 });
