@@ -26,6 +26,7 @@ export function FrameChooserScreen({ navigation }: RootScreenProps<'FrameChooser
   const activeFrameId = useAppStore(selectActiveFrameId);
   const uses24HourClock = useAppStore((state) => state.formats.uses24HourClock);
   const chooseFrame = useAppStore((state) => state.chooseFrame);
+  const showToast = useAppStore((state) => state.showToast);
   const latestPhoto = useMonthPhotos(useAppStore(selectLatestPhotoMonth))?.at(-1);
   const previewWidth = useFittedWidth(FRAME_SIZE, RESERVED_HEIGHT);
   const [frame, setFrame] = useState(getFrame(activeFrameId));
@@ -39,6 +40,7 @@ export function FrameChooserScreen({ navigation }: RootScreenProps<'FrameChooser
       navigation.navigate('Membership', { feature: 'frames' });
     } else {
       void chooseFrame(frame.id);
+      if (frame.id !== null) showToast('success', `Your next photo gets the ${frame.name} frame.`);
       navigation.goBack();
     }
   }

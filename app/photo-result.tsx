@@ -9,6 +9,7 @@ import { SavePhotoButton } from '@/components/photos/SavePhotoButton';
 import { StreakSummary } from '@/components/photos/StreakSummary';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Scene } from '@/components/ui/Scene';
 import { SceneMessage } from '@/components/ui/SceneMessage';
 import { Screen } from '@/components/ui/Screen';
 import { FRAME_SIZE } from '@/constants/frames';
@@ -45,7 +46,7 @@ export function PhotoResultScreen(): ReactElement {
           scene="vSign"
           title={TITLE}
           titleVariant="title"
-          message="The alarm is off, but there's no photo this time. Free up some space before your next one."
+          message="The alarm is off, but there's no photo this time. Free up some space for the next."
         />
       </Screen>
     );
@@ -71,8 +72,11 @@ export function PhotoResultScreen(): ReactElement {
           </View>
         ) : (
           <View style={styles.result}>
-            <ActivityIndicator aria-hidden size="large" color={colors.progress} />
-            <AppText color="textSecondary">Saving your photo…</AppText>
+            <Scene name="camera" height={frameWidth * 0.8} />
+            <ActivityIndicator aria-hidden color={colors.progress} />
+            <AppText color="textSecondary" align="center">
+              Saving your photo…
+            </AppText>
           </View>
         )}
       </Screen>

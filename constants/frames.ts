@@ -30,7 +30,7 @@ export const FRAMES: readonly Frame[] = [
     image: plain,
     tint: TINTS.stone,
     photoBounds: { left: 34, top: 24, width: 290, height: 382 },
-    captionTop: 422,
+    captionTop: 424,
   },
   {
     id: 1,
@@ -38,7 +38,7 @@ export const FRAMES: readonly Frame[] = [
     image: bamboo,
     tint: TINTS.green,
     photoBounds: { left: 54, top: 94, width: 252, height: 310 },
-    captionTop: 435,
+    captionTop: 437,
   },
   {
     id: 2,
@@ -46,7 +46,7 @@ export const FRAMES: readonly Frame[] = [
     image: dreams,
     tint: TINTS.lilac,
     photoBounds: { left: 46, top: 44, width: 266, height: 354 },
-    captionTop: 425,
+    captionTop: 427,
   },
   {
     id: 3,
@@ -54,7 +54,7 @@ export const FRAMES: readonly Frame[] = [
     image: sunshine,
     tint: TINTS.blue,
     photoBounds: { left: 44, top: 42, width: 270, height: 362 },
-    captionTop: 427,
+    captionTop: 429,
   },
   {
     id: 4,
@@ -62,7 +62,7 @@ export const FRAMES: readonly Frame[] = [
     image: hug,
     tint: TINTS.yellow,
     photoBounds: { left: 61, top: 117, width: 238, height: 298 },
-    captionTop: 424,
+    captionTop: 426,
   },
   {
     id: 5,
@@ -70,7 +70,7 @@ export const FRAMES: readonly Frame[] = [
     image: breakfast,
     tint: TINTS.mint,
     photoBounds: { left: 50, top: 46, width: 258, height: 346 },
-    captionTop: 427,
+    captionTop: 429,
   },
 ];
 

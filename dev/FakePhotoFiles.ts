@@ -31,8 +31,7 @@ export class FakePhotoFiles implements PhotoFiles {
   }
 
   deleteFile(path: string): Promise<void> {
-    if (!this.files.delete(path))
-      return Promise.reject(new Error(`Cannot delete path "${path}": no such file`));
+    this.files.delete(path);
     return Promise.resolve();
   }
 

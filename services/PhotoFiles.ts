@@ -7,7 +7,7 @@ export interface PhotoFiles {
   listDirectories(): Promise<string[]>;
   /** Resolves to the paths of the files in `directoryName`; to none if it does not exist. */
   listFiles(directoryName: string): Promise<string[]>;
-  /** Rejects if there is no file at `path`. */
+  /** Does nothing if there is no file at `path`. */
   deleteFile(path: string): Promise<void>;
   deleteAllFiles(): Promise<void>;
 }

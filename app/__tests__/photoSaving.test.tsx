@@ -4,6 +4,7 @@ import { buildDailyPhotos } from '@/dev/drawnPhotos';
 import type { FakeServices } from '@/dev/FakeServices';
 import type { ProductId } from '@/domain/membership/products';
 import { buildAlarm, getAlarmPlayback, seedAlarms } from '@/test/alarms';
+import { simulateAndroidBack } from '@/test/androidBack';
 import { holdVSign } from '@/test/camera';
 import { createDevice, seedSettings } from '@/test/device';
 import { seedPlan } from '@/test/membership';
@@ -49,6 +50,15 @@ describe('Photo Result', () => {
 
     expect(getAlarmPlayback(device)).toBeNull();
     expect(screen.getByText(/^Your photo couldn't be saved/)).toBeOnTheScreen();
+  });
+
+  it('returns to Home on Android Back', async () => {
+    const pressAndroidBack = simulateAndroidBack();
+    await openPhotoResult(createDeviceWithPlan('free'));
+
+    await pressAndroidBack();
+
+    expect(screen.getByLabelText('Add alarm')).toBeOnTheScreen();
   });
 
   it('returns to Home on Done', async () => {

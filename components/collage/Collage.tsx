@@ -65,7 +65,7 @@ export function Collage({ month, photos, width }: CollageProps): ReactElement {
           <TrackedImage source={avatar.image} />
         </View>
       </View>
-      <View style={styles.grid}>
+      <View style={[styles.grid, { paddingVertical: 12 * scale }]}>
         {rows.map((row) => (
           <View key={row[0].id} style={styles.row}>
             {row.map((photo) => (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TINTS } from '@/constants/colors';
 import type { Frame } from '@/constants/frames';
 import type { WakePhoto } from '@/domain/photos/wakePhoto';
 
@@ -22,7 +23,7 @@ export function FramePreview({ frame, photo, width, caption }: FramePreviewProps
       {photo ? (
         <PhotoImage path={getPathForWidth(photo, width)} placeholderIconSize={width / 4} />
       ) : (
-        <View style={[styles.sample, { backgroundColor: frame.tint }]}>
+        <View style={styles.sample}>
           <Scene name="camera" height={width * 0.6} />
         </View>
       )}
@@ -31,5 +32,5 @@ export function FramePreview({ frame, photo, width, caption }: FramePreviewProps
 }
 
 const styles = StyleSheet.create({
-  sample: { flex: 1, justifyContent: 'center' },
+  sample: { flex: 1, justifyContent: 'center', backgroundColor: TINTS.blue },
 });

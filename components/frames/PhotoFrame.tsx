@@ -14,8 +14,8 @@ interface PhotoFrameProps {
   children: ReactNode;
 }
 
-/** In the units of `FRAME_SIZE`. */
-const CAPTION_FONT_SIZE = 18;
+/** In the units of `FRAME_SIZE`. The longest date and time fits every frame at this size. */
+const CAPTION_FONT_SIZE = 16;
 
 export function PhotoFrame({ frame, width, caption, children }: PhotoFrameProps): ReactElement {
   const scale = width / FRAME_SIZE.width;

@@ -35,7 +35,7 @@ export function SaveToAlbumButton({ source, variant }: SaveToAlbumButtonProps): 
   return (
     <>
       <Button
-        variant={variant}
+        variant={isSaved ? 'secondary' : variant}
         label={isBusy ? 'Saving…' : idleLabel}
         icon={isSaved ? 'checkmark-circle' : 'download-outline'}
         accessory={isLocked && <Tag icon="lock-closed" label="VIP" />}
@@ -53,7 +53,7 @@ export function SaveToAlbumButton({ source, variant }: SaveToAlbumButtonProps): 
       {status === 'denied' && (
         <ConfirmDialog
           title="Allow saving to your album"
-          message="Pandawn needs your permission to add pictures. It can't see the ones you already have."
+          message="Pandawn needs your permission to add pictures. It never looks at your other photos."
           confirmLabel="Open Settings"
           confirmVariant="primary"
           cancelLabel="Not now"

@@ -30,7 +30,7 @@ export function TrackedImage({ source, testID = 'artwork', onError }: TrackedIma
 
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       testID={testID}
       source={source}
       loading="eager"

@@ -1,7 +1,6 @@
 import type { ViewRef } from '@/services/Album';
 import { toJpeg } from 'html-to-image';
 
-
 import { FakeAlbum } from '../FakeAlbum';
 
 /** Downloads each saved image. */

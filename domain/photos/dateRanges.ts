@@ -24,11 +24,11 @@ export function replaceMonthDates(
   month: string,
   dates: readonly string[],
 ): DateRange[] {
-  return mergeRanges([
-    ...dropDatesAfter(ranges, addLocalDays(getFirstDate(month), -1)),
-    ...toDateRanges(dates),
-    ...dropDatesBefore(ranges, getFirstDate(addLocalMonths(month, 1))),
-  ]);
+  const earlier = dropDatesAfter(ranges, addLocalDays(getFirstDate(month), -1));
+  const later = dropDatesBefore(ranges, getFirstDate(addLocalMonths(month, 1)));
+  // Only the nearest range on each side can adjoin the month.
+  const merged = mergeRanges([...earlier.slice(-1), ...toDateRanges(dates), ...later.slice(0, 1)]);
+  return [...earlier.slice(0, -1), ...merged, ...later.slice(1)];
 }
 
 export function dropDatesAfter(ranges: readonly DateRange[], lastDate: string): DateRange[] {

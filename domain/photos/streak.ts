@@ -1,12 +1,15 @@
 import { addLocalDays } from '../localDate';
 import { countDays, type DateRange, dropDatesAfter, toDateRanges } from './dateRanges';
 
-/** Counts the consecutive days with a photo that end today or yesterday. Dates are `YYYY-MM-DD`. */
+/** The form of `getCurrentStreak` that takes a list of `YYYY-MM-DD` dates. */
 export function calculateStreak(photoDates: readonly string[], today: string): number {
   return getCurrentStreak(toDateRanges(photoDates), today);
 }
 
-/** Dates after `today`, which a clock change can leave behind, do not count. */
+/**
+ * Counts the consecutive days with a photo that end today or yesterday. Dates after `today`, which a clock
+ * change can leave behind, do not count.
+ */
 export function getCurrentStreak(photoRanges: readonly DateRange[], today: string): number {
   const latestRange = dropDatesAfter(photoRanges, today).at(-1);
   const yesterday = addLocalDays(today, -1);

@@ -1,9 +1,9 @@
 import { formatISO } from 'date-fns/formatISO';
 import { z } from 'zod';
 
-import { getTimePart } from '../alarms/localDateTime';
+import { getDatePart, getTimePart } from '../alarms/localDateTime';
 import type { ClockTime } from '../clockTime';
-import { toLocalDate, toMonth } from '../localDate';
+import { toMonth } from '../localDate';
 
 export const ORIGINAL_MAX_WIDTH_PX = 1440;
 export const THUMBNAIL_WIDTH_PX = 240;
@@ -26,23 +26,26 @@ export const wakePhotoSchema = z.object({
 
 export type WakePhoto = z.infer<typeof wakePhotoSchema>;
 
-export function createWakePhoto(
-  { sessionId, label, frameId }: Pick<WakePhoto, 'sessionId' | 'label' | 'frameId'>,
-  now: Date,
-): WakePhoto {
-  const date = toLocalDate(now);
-  const basePath = `${toMonth(date)}/${sessionId}`;
-  return {
-    // A session has at most one photo.
-    id: sessionId,
-    sessionId,
-    date,
-    filePath: `${basePath}.jpg`,
-    thumbnailPath: `${basePath}.thumbnail.jpg`,
-    frameId,
-    takenAt: formatISO(now),
-    label,
-  };
+type PhotoDetails = Pick<WakePhoto, 'sessionId' | 'label' | 'frameId'>;
+
+/** Captures the encoded time and the session id in `2027-01/2027-01-11T07.01.00p01.00_<sessionId>.jpg`. */
+const ORIGINAL_PATH_PATTERN = /\/([^_]+)_(.+)\.jpg$/;
+
+export function createWakePhoto(details: PhotoDetails, now: Date): WakePhoto {
+  return buildRecord(details, formatISO(now));
+}
+
+/** Rebuilds a record, without its label and frame, for each original in `paths` whose thumbnail is too. */
+export function recoverPhotos(paths: readonly string[]): WakePhoto[] {
+  return paths.flatMap((path) => {
+    const match = ORIGINAL_PATH_PATTERN.exec(path);
+    if (!match) return [];
+
+    const [, encodedTime, sessionId] = match;
+    const photo = buildRecord({ sessionId, label: '', frameId: null }, decodeTime(encodedTime));
+    const isComplete = listFilePaths(photo).every((filePath) => paths.includes(filePath));
+    return isComplete && wakePhotoSchema.safeParse(photo).success ? [photo] : [];
+  });
 }
 
 /** Returns the time that the clock showed at capture, whatever the current time zone. */
@@ -56,4 +59,26 @@ export function listFilePaths(photo: WakePhoto): string[] {
 
 export function listPhotoDates(photos: readonly WakePhoto[]): string[] {
   return photos.map((photo) => photo.date);
+}
+
+function buildRecord(details: PhotoDetails, takenAt: string): WakePhoto {
+  const id = `${encodeTime(takenAt)}_${details.sessionId}`;
+  const basePath = `${toMonth(takenAt)}/${id}`;
+  return {
+    ...details,
+    id,
+    date: getDatePart(takenAt),
+    filePath: `${basePath}.jpg`,
+    thumbnailPath: `${basePath}.thumbnail.jpg`,
+    takenAt,
+  };
+}
+
+/** Replaces the characters that are reserved in a URI. */
+function encodeTime(takenAt: string): string {
+  return takenAt.replaceAll(':', '.').replace('+', 'p');
+}
+
+function decodeTime(encodedTime: string): string {
+  return encodedTime.replaceAll('.', ':').replace('p', '+');
 }

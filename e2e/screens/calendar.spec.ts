@@ -55,7 +55,7 @@ test('calendar with six rows, missed alarms and a missing file', async ({ page }
 test('calendar with an unreadable month', async ({ page }) => {
   await openCalendar(page, (device) => {
     seedPhotos(device, JANUARY_PHOTOS);
-    device.storage.values.set(getPhotoCollection('2027-01').key, '{"version":1,"rec');
+    device.storage.values.set(getPhotoCollection('2027-01').key, '{"version":2}');
   });
 
   await expect(page.getByText("Some photos couldn't be loaded")).toBeVisible();

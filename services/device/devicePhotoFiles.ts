@@ -31,7 +31,10 @@ export const devicePhotoFiles: PhotoFiles = {
   listFiles: async (directoryName) =>
     listNames(new Directory(photoDirectory, directoryName)).map((name) => `${directoryName}/${name}`),
 
-  deleteFile: async (path) => new File(photoDirectory, path).delete(),
+  deleteFile: async (path) => {
+    const file = new File(photoDirectory, path);
+    if (file.exists) file.delete();
+  },
 
   deleteAllFiles: async () => {
     if (photoDirectory.exists) photoDirectory.delete();

@@ -6,6 +6,7 @@ import {
   listFilePaths,
   listPhotoDates,
   ORIGINAL_MAX_WIDTH_PX,
+  recoverPhotos,
   THUMBNAIL_WIDTH_PX,
   type WakePhoto,
 } from '@/domain/photos/wakePhoto';
@@ -13,18 +14,20 @@ import type { CapturedPhoto } from '@/services/CapturedPhoto';
 
 import type { ReadResult } from '../persistence/Repository';
 import type { SliceContext } from '../SliceContext';
-import { getPhotoCollection, PHOTO_INDEX_COLLECTION, PHOTO_KEY_PREFIX } from './collections';
+import { getPhotoCollection, PHOTO_INDEX_COLLECTION, PHOTO_KEY_PREFIX, toPhotoMonths } from './collections';
 
 /**
  * Keeps the photo files, the monthly records and the index consistent across failures and crashes:
  *
  * 1. A file is written before its record and deleted after it, so a record never lacks its files.
- * 2. The stored index is removed before each change, and written again once no orphan file is left.
- * 3. A launch that finds no index therefore repairs every month. Any other launch trusts the index.
+ * 2. A repair restores the record of each original that has its thumbnail, and deletes other unreferenced
+ *    files. Photos therefore survive even the reset that AsyncStorage performs on a corrupt database.
+ * 3. The stored index is removed before each change, and written again after the changed month's repair.
+ * 4. A launch that finds no index repairs every month. Any other launch trusts the index.
  */
 export class PhotoArchive {
   private readonly mutex = new Mutex();
-  /** False while some month may have an orphan file or be missing from `photoRanges`. */
+  /** False while some month may have an unreferenced file or be missing from `photoRanges`. */
   private isConsistent = false;
 
   constructor(private readonly context: SliceContext) {}
@@ -40,7 +43,8 @@ export class PhotoArchive {
 
   /** Rejects if the month cannot be read. */
   async loadMonth(month: string): Promise<void> {
-    await this.mutex.runExclusive(() => this.readMonth(month));
+    const { problem } = await this.mutex.runExclusive(() => this.readMonth(month));
+    if (problem === 'invalidRecords') await this.applyChange([month], () => Promise.resolve());
   }
 
   async rebuildMissingIndex(): Promise<void> {
@@ -109,30 +113,36 @@ export class PhotoArchive {
 
     this.isConsistent = true;
     for (const month of months) {
-      await this.deleteOrphanFiles(month).catch(() => (this.isConsistent = false));
+      await this.repairMonth(month).catch(() => (this.isConsistent = false));
     }
     if (this.isConsistent) {
       await repository.updateRecords(PHOTO_INDEX_COLLECTION, () => [{ ranges: get().photoRanges }]);
     }
   }
 
-  /** A file may be missing already. One that cannot be deleted now is an orphan for the repair. */
-  private async deleteFiles(photo: WakePhoto): Promise<void> {
-    await Promise.allSettled(
-      listFilePaths(photo).map((path) => this.context.services.photoFiles.deleteFile(path)),
-    );
+  private async deleteFiles({ filePath, thumbnailPath }: WakePhoto): Promise<void> {
+    const { photoFiles } = this.context.services;
+    await photoFiles.deleteFile(filePath);
+    // Without its original the photo cannot be restored, and a repair deletes the thumbnail if this fails.
+    await photoFiles.deleteFile(thumbnailPath).catch(() => undefined);
   }
 
-  private async deleteOrphanFiles(month: string): Promise<void> {
+  private async repairMonth(month: string): Promise<void> {
     const { photoFiles } = this.context.services;
     const { records, problem, hasQuarantinedEntries } = await this.readMonth(month);
+    const unreferencedPaths = excludePhotoFiles(await photoFiles.listFiles(month), records);
+
+    const recoveredPhotos = recoverPhotos(unreferencedPaths);
+    if (recoveredPhotos.length > 0) {
+      await this.updateMonth(month, (photos) =>
+        [...photos, ...recoveredPhotos].sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt)),
+      );
+    }
+
     // An invalid entry may refer to any file of the month.
     if (problem !== null || hasQuarantinedEntries) return;
-
-    const referencedPaths = new Set(records.flatMap(listFilePaths));
-    for (const path of await photoFiles.listFiles(month)) {
-      if (!referencedPaths.has(path)) await photoFiles.deleteFile(path);
-    }
+    for (const path of excludePhotoFiles(unreferencedPaths, recoveredPhotos))
+      await photoFiles.deleteFile(path);
   }
 
   /** A session that rings across midnight may have its photo in the previous month. */
@@ -146,7 +156,7 @@ export class PhotoArchive {
     const { repository, services } = this.context;
     const keys = await repository.listKeys(PHOTO_KEY_PREFIX);
     const directoryNames = await services.photoFiles.listDirectories();
-    return [...new Set([...keys.map((key) => key.slice(PHOTO_KEY_PREFIX.length)), ...directoryNames])];
+    return [...new Set([...toPhotoMonths(keys), ...directoryNames])];
   }
 
   private async readMonth(month: string): Promise<ReadResult<WakePhoto>> {
@@ -168,4 +178,9 @@ export class PhotoArchive {
       photoRanges: replaceMonthDates(photoRanges, month, listPhotoDates(photos)),
     }));
   }
+}
+
+function excludePhotoFiles(paths: string[], photos: WakePhoto[]): string[] {
+  const photoPaths = new Set(photos.flatMap(listFilePaths));
+  return paths.filter((path) => !photoPaths.has(path));
 }

@@ -17,3 +17,10 @@ export const PHOTO_INDEX_COLLECTION: Collection<{ ranges: DateRange[] }> = {
 export function getPhotoCollection(month: string): Collection<WakePhoto> {
   return { key: `${PHOTO_KEY_PREFIX}${month}`, schema: wakePhotoSchema };
 }
+
+/** Returns the month of each photo collection among the storage `keys`. */
+export function toPhotoMonths(keys: string[]): string[] {
+  return keys
+    .filter((key) => key.startsWith(PHOTO_KEY_PREFIX))
+    .map((key) => key.slice(PHOTO_KEY_PREFIX.length));
+}

@@ -8,7 +8,7 @@ import { attemptTwice } from '../alarms/attemptTwice';
 import { selectFeatureAccess } from '../membershipSlice';
 import type { SliceContext } from '../SliceContext';
 import { PhotoArchive } from './PhotoArchive';
-import { selectActiveFrameId } from './selectors';
+import { selectActiveFrameId, selectUnreadableMonths } from './selectors';
 
 interface NewPhoto {
   photo: CapturedPhoto;
@@ -22,7 +22,7 @@ export interface PhotosSlice {
   photoRanges: DateRange[];
   /** The months that have been read, by `YYYY-MM`. Each list is in capture order. */
   photosByMonth: Partial<Record<string, WakePhoto[]>>;
-  /** Reads the index and this week's months. Its cost does not depend on the length of the history. */
+  /** Reads the index, this week's months and the months whose last read failed. */
   loadPhotos: () => Promise<void>;
   /** A month that cannot be read appears in `unreadableCollections` instead of `photosByMonth`. */
   loadPhotoMonths: (months: string[]) => Promise<void>;
@@ -53,7 +53,7 @@ export function createPhotosSlice(context: SliceContext): PhotosSlice {
     loadPhotos: async () => {
       const weekDates = listWeekDates(toLocalDate(services.clock.getNow()), get().formats.firstWeekday);
       await archive.loadIndex();
-      await get().loadPhotoMonths(weekDates.map(toMonth));
+      await get().loadPhotoMonths([...weekDates.map(toMonth), ...selectUnreadableMonths(get())]);
       // Not awaited: a rebuild reads every month and must not delay the first screen.
       void attemptTwice(() => archive.rebuildMissingIndex());
     },

@@ -5,7 +5,7 @@ import { listPhotoDates, type WakePhoto } from '@/domain/photos/wakePhoto';
 
 import type { AppState } from '../AppState';
 import { selectFeatureAccess } from '../membershipSlice';
-import { getPhotoCollection } from './collections';
+import { toPhotoMonths } from './collections';
 
 export function selectToday(state: AppState): string {
   return toLocalDate(state.now);
@@ -27,9 +27,12 @@ export function selectStreakWithout(state: AppState, photo: WakePhoto): number {
   return getCurrentStreak(ranges, selectToday(state));
 }
 
+export function selectUnreadableMonths(state: AppState): string[] {
+  return toPhotoMonths(state.unreadableCollections.map(({ collection }) => collection.key));
+}
+
 export function selectHasUnreadablePhotos(state: AppState, month: string): boolean {
-  const { key } = getPhotoCollection(month);
-  return state.unreadableCollections.some(({ collection }) => collection.key === key);
+  return selectUnreadableMonths(state).includes(month);
 }
 
 /** The frame for new photos. A downgrade hides the saved choice without clearing it. */

@@ -97,6 +97,11 @@ describe.each(ACTIONS)('$name', ({ runAction, finalCount }) => {
       expect(listStoredPhotos(device)).toHaveLength(finalCount);
     }));
 
+  it('reports success during an outage only if the change survives a restart', () =>
+    checkEachFault('outage', runAction, ({ device, result }) => {
+      expect(listStoredPhotos(device).length === finalCount).toBe(Boolean(result));
+    }));
+
   it('tells the user exactly when an outage makes it fail', () =>
     checkEachFault('outage', runAction, ({ result, stateBeforeRestart }) => {
       expect(stateBeforeRestart.toast?.kind).toBe(result ? undefined : 'error');

@@ -16,11 +16,11 @@ describe('addPhoto', () => {
 
     expect(listStoredPhotos(device)).toEqual([
       {
-        id: 'session-1',
+        id: '2027-02-01T00.30.00p01.00_session-1',
         sessionId: 'session-1',
         date: '2027-02-01',
-        filePath: '2027-02/session-1.jpg',
-        thumbnailPath: '2027-02/session-1.thumbnail.jpg',
+        filePath: '2027-02/2027-02-01T00.30.00p01.00_session-1.jpg',
+        thumbnailPath: '2027-02/2027-02-01T00.30.00p01.00_session-1.thumbnail.jpg',
         frameId: null,
         takenAt: '2027-02-01T00:30:00+01:00',
         label: 'Gym',
@@ -35,8 +35,8 @@ describe('addPhoto', () => {
     await getState().addPhoto(buildNewPhoto('session-1'));
 
     expect(Object.fromEntries(device.photoFiles.files)).toEqual({
-      '2027-01/session-1.jpg': 'file:///cache/capture-1440.jpg',
-      '2027-01/session-1.thumbnail.jpg': 'file:///cache/capture-240.jpg',
+      '2027-01/2027-01-11T06.00.00p01.00_session-1.jpg': 'file:///cache/capture-1440.jpg',
+      '2027-01/2027-01-11T06.00.00p01.00_session-1.thumbnail.jpg': 'file:///cache/capture-240.jpg',
     });
   });
 
