@@ -1,20 +1,14 @@
 import { getYawDegrees } from './face/faceGeometry';
-import type { FaceModels } from './face/faceModels';
 import { FaceTracker, type TrackedFace } from './face/FaceTracker';
 import type { FaceObservation, FrameObservation, SearchTarget } from './FrameObservation';
-import type { HandModels } from './hand/handModels';
 import { HandTracker, type TrackedHand } from './hand/HandTracker';
 import { measureExposure } from './image/exposure';
 import { convertToDegrees, getDistance, getImageRegion } from './image/geometry';
 import type { RgbaImage } from './image/RgbaImage';
+import type { PipelineModels } from './pipelineModels';
 
 /** The eyes, nose and mouth lie within this fraction of the face's size from its center. */
 const FACE_FEATURE_RADIUS = 0.33;
-
-export interface PipelineModels {
-  face: FaceModels;
-  hand: HandModels;
-}
 
 function validateImage({ data, width, height }: RgbaImage): void {
   if (data.length === 0 || data.length !== width * height * 4) {

@@ -1,10 +1,9 @@
 import { Mutex } from 'async-mutex';
 
-import { createFaceModels } from '@/recognition/face/faceModels';
 import { SIGNATURE_MODEL_ID } from '@/recognition/face/signature';
-import { FrameAnalyzer, type PipelineModels } from '@/recognition/FrameAnalyzer';
-import { createHandModels } from '@/recognition/hand/handModels';
-import { type Model, MODEL_NAMES, type ModelName, type Models } from '@/recognition/inference/Model';
+import { FrameAnalyzer } from '@/recognition/FrameAnalyzer';
+import type { ModelLoader } from '@/recognition/inference/Model';
+import { loadPipelineModels, type PipelineModels } from '@/recognition/pipelineModels';
 
 import type { FrameTracker, Recognizer } from './Recognizer';
 
@@ -18,13 +17,12 @@ export class ModelRecognizer implements Recognizer {
 
   /** Guards the models and their input buffers, which all trackers share. */
   private readonly mutex = new Mutex();
-  private readonly loadedModels: Partial<Models> = {};
-  private pipelineModels?: PipelineModels;
+  private models?: PipelineModels;
 
-  constructor(private readonly loadModel: (name: ModelName) => Promise<Model>) {}
+  constructor(private readonly loadModel: ModelLoader) {}
 
   async loadModels(): Promise<void> {
-    await this.mutex.runExclusive(() => this.getPipelineModels());
+    await this.mutex.runExclusive(() => this.getModels());
   }
 
   createTracker(): FrameTracker {
@@ -32,21 +30,18 @@ export class ModelRecognizer implements Recognizer {
     return {
       analyzeFrame: (image, target) =>
         this.mutex.runExclusive(async () => {
-          analyzer ??= new FrameAnalyzer(await this.getPipelineModels());
+          analyzer ??= new FrameAnalyzer(await this.getModels());
           return analyzer.analyzeFrame(image, target);
         }),
     };
   }
 
-  private async getPipelineModels(): Promise<PipelineModels> {
-    if (this.pipelineModels) return this.pipelineModels;
-    for (const name of MODEL_NAMES) {
+  private async getModels(): Promise<PipelineModels> {
+    this.models ??= await loadPipelineModels(async (name) => {
       // Creating a model blocks the JavaScript thread, so pending renders and sounds go first.
       await yieldToEventLoop();
-      this.loadedModels[name] ??= await this.loadModel(name);
-    }
-    const models = this.loadedModels as Models;
-    this.pipelineModels = { face: createFaceModels(models), hand: createHandModels(models) };
-    return this.pipelineModels;
+      return this.loadModel(name);
+    });
+    return this.models;
   }
 }

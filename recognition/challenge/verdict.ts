@@ -1,6 +1,7 @@
 import { matchesAnySignature } from '../face/signature';
 import type { FaceObservation, FrameObservation, SearchTarget } from '../FrameObservation';
 import { isTooDark, isTooFar, isTurnedAway } from '../frameQuality';
+import { countVSigns } from '../hand/handPose';
 
 /** With no `ownerSignatures` the gesture alone satisfies the challenge. */
 export interface Challenge extends SearchTarget {
@@ -67,7 +68,7 @@ export function getVerdict(observation: FrameObservation, challenge: Challenge):
   const { ownerSignatures, requiredVSignCount } = challenge;
   const ownerFace = faces.find(({ signature }) => matchesAnySignature(signature, ownerSignatures));
   const face = ownerFace ?? [...faces].sort((first, second) => second.size - first.size).at(0);
-  const vSignCount = Math.min(hands.filter(({ pose }) => pose === 'vSign').length, requiredVSignCount);
+  const vSignCount = Math.min(countVSigns(hands), requiredVSignCount);
   const measurements = {
     hasFace: face !== undefined,
     vSignCount,

@@ -2,7 +2,7 @@ import type { SearchTarget } from '../FrameObservation';
 import { getAlignedCrop, getDetectedFaceCrop, getFaceBounds, getFaceCrop } from './faceGeometry';
 import type { FaceModels } from './faceModels';
 import { createSignature, type FaceSignature, matchesAnySignature } from './signature';
-import { getImageRegion, type Region, scaleRegion } from '../image/geometry';
+import { getImageRegion, QUARTER_TURN, type Region, scaleRegion } from '../image/geometry';
 import type { RgbaImage } from '../image/RgbaImage';
 import { clusterDetections, type Detection, isSameObject } from '../inference/Detector';
 import type { Landmark } from '../inference/Landmarker';
@@ -12,8 +12,12 @@ const MAX_FACE_COUNT = 3;
 /** Below this score a detection may be a rolled face with misplaced eyes. */
 const CONFIDENT_SCORE = 0.85;
 
-/** The detector misses faces narrower than about an eighth of the region that it searches. */
+/** Below this score a second face is usually an ear or a chin, which must not interrupt enrolment. */
+const MIN_SECOND_FACE_SCORE = 0.75;
+
+/** The detector misses a face that is tiny in the region that it searches, or that fills it. */
 const DISTANT_FACE_SCALE = 0.55;
+const NEAR_FACE_SCALE = 1.8;
 
 export interface TrackedFace {
   landmarks: Landmark[];
@@ -21,72 +25,85 @@ export interface TrackedFace {
   signature: FaceSignature;
 }
 
-/** The detector tolerates about 45° of roll, so the other three quarter turns cover every roll. */
-function getFallbackRegions(region: Region): Region[] {
+/** The detector tolerates 45° of roll, so three more quarter turns cover every roll. */
+function getFallbackRegions(image: RgbaImage): Region[] {
   return [
-    ...[1, 2, 3].map((turnCount) => ({ ...region, rotation: region.rotation + (turnCount * Math.PI) / 2 })),
-    scaleRegion(region, DISTANT_FACE_SCALE),
+    ...[1, 2, 3].map((turnCount) => getImageRegion(image, turnCount * QUARTER_TURN)),
+    ...[DISTANT_FACE_SCALE, NEAR_FACE_SCALE].map((scale) => scaleRegion(getImageRegion(image), scale)),
   ];
 }
 
-/** Finds faces, skipping the detector while the face from the last frame is still the owner's. */
+function isEnrolling({ requiredVSignCount }: SearchTarget): boolean {
+  return requiredVSignCount === 0;
+}
+
+function isStranger({ signature }: TrackedFace, { ownerSignatures }: SearchTarget): boolean {
+  return ownerSignatures.length > 0 && !matchesAnySignature(signature, ownerSignatures);
+}
+
+/** Finds faces. It skips the detector while the owner stays in place, but checks identity on every frame. */
 export class FaceTracker {
   private previousFace?: TrackedFace;
 
   constructor(private readonly models: FaceModels) {}
 
-  /** Returns the owner's face alone if it is in view, and otherwise every face, largest first. */
+  /** Returns the owner's face alone if it is found, and otherwise every face, largest first. */
   async findFaces(image: RgbaImage, target: SearchTarget): Promise<TrackedFace[]> {
     const followedFace = await this.followFace(image, target);
-    const faces = followedFace ? [followedFace] : await this.searchImage(image, target.ownerSignatures);
+    const faces = followedFace ? [followedFace] : await this.searchImage(image, target);
     this.previousFace = faces.at(0);
     return faces;
   }
 
-  private async followFace(
-    image: RgbaImage,
-    { ownerSignatures, requiredVSignCount }: SearchTarget,
-  ): Promise<TrackedFace | null> {
-    const isEnrolling = requiredVSignCount === 0;
-    const isAccepted = ({ signature }: TrackedFace): boolean =>
-      ownerSignatures.length === 0 || matchesAnySignature(signature, ownerSignatures);
-    if (isEnrolling || !this.previousFace || !isAccepted(this.previousFace)) return null;
-
-    const face = await this.measureFace(image, getFaceCrop(this.previousFace.landmarks));
-    return face && isAccepted(face) ? face : null;
+  private async followFace(image: RgbaImage, target: SearchTarget): Promise<TrackedFace | null> {
+    if (isEnrolling(target) || !this.previousFace || isStranger(this.previousFace, target)) return null;
+    const face = await this.measureFace(image, getFaceCrop(this.previousFace.landmarks), target);
+    return face && !isStranger(face, target) ? face : null;
   }
 
-  private async searchImage(
-    image: RgbaImage,
-    ownerSignatures: readonly FaceSignature[],
-  ): Promise<TrackedFace[]> {
-    let faces: TrackedFace[] = [];
-    const region = getImageRegion(image);
-    const detections: Detection[] = [];
-    for (const searchRegions of [[region], getFallbackRegions(region)]) {
-      const measuredDetections = new Set(detections);
-      for (const searchRegion of searchRegions) {
-        detections.push(...(await this.models.detector.detectObjects(image, searchRegion)));
-      }
-      const bestDetections = clusterDetections(detections)
-        .slice(0, MAX_FACE_COUNT)
-        .map(([best]) => best);
-      for (const detection of bestDetections.filter((best) => !measuredDetections.has(best))) {
-        const face = await this.measureFace(image, getDetectedFaceCrop(detection));
-        if (!face) continue;
-        if (matchesAnySignature(face.signature, ownerSignatures)) return [face];
-        faces = [...faces.filter(({ bounds }) => !isSameObject(bounds, face.bounds)), face];
-      }
-      if (ownerSignatures.length === 0 && faces.length > 0 && bestDetections[0].score >= CONFIDENT_SCORE)
-        break;
+  private async searchImage(image: RgbaImage, target: SearchTarget): Promise<TrackedFace[]> {
+    const faces: TrackedFace[] = [];
+    for (const detection of await this.detectFaces(image, target)) {
+      const face = await this.measureFace(image, getDetectedFaceCrop(detection), target);
+      if (!face) continue;
+      if (matchesAnySignature(face.signature, target.ownerSignatures)) return [face];
+      const isCredible = faces.length === 0 || detection.score >= MIN_SECOND_FACE_SCORE;
+      if (isCredible && !faces.some(({ bounds }) => isSameObject(bounds, face.bounds))) faces.push(face);
     }
     return faces.sort((first, second) => second.bounds.size - first.bounds.size);
   }
 
-  private async measureFace(image: RgbaImage, crop: Region): Promise<TrackedFace | null> {
+  private async detectFaces(image: RgbaImage, target: SearchTarget): Promise<Detection[]> {
+    const detections = await this.models.detector.detectObjects(image, getImageRegion(image));
+    const isConfident = detections.some(({ score }) => score >= CONFIDENT_SCORE);
+    // An upright stranger must not hide an owner who is lying down or further away.
+    const followsStranger = this.previousFace !== undefined && isStranger(this.previousFace, target);
+    if (!isConfident || followsStranger) {
+      for (const region of getFallbackRegions(image)) {
+        detections.push(...(await this.models.detector.detectObjects(image, region)));
+      }
+    }
+    return clusterDetections(detections)
+      .slice(0, MAX_FACE_COUNT)
+      .map(([best]) => best);
+  }
+
+  private async measureFace(
+    image: RgbaImage,
+    crop: Region,
+    target: SearchTarget,
+  ): Promise<TrackedFace | null> {
     const landmarks = await this.models.landmarker.findLandmarks(image, crop);
     if (!landmarks) return null;
-    const { embedding } = await this.models.embedder.run(image, getAlignedCrop(landmarks));
+    const embedding = await this.embedFace(image, getAlignedCrop(landmarks), target);
     return { landmarks, bounds: getFaceBounds(landmarks), signature: createSignature(embedding) };
+  }
+
+  /** Averaging with the mirror image separates people better, but only enrolment has time for a second run. */
+  private async embedFace(image: RgbaImage, crop: Region, target: SearchTarget): Promise<Float32Array> {
+    const { embedding } = await this.models.embedder.run(image, crop);
+    if (!isEnrolling(target)) return embedding;
+    const { embedding: mirroredEmbedding } = await this.models.embedder.runMirrored(image, crop);
+    return embedding.map((value, index) => (value + mirroredEmbedding[index]) / 2);
   }
 }

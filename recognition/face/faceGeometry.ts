@@ -31,6 +31,9 @@ const ALIGNMENT_TEMPLATE = [
   { landmarkIndex: NOSE_BASE, x: -0.00659, y: 0.0852 },
 ];
 
+/** With Face Mesh landmarks in place of dlib's own, a slightly tighter crop separates people better. */
+const ALIGNED_CROP_SCALE = 0.95;
+
 /** Returns the square around the face, rotated to the line between the eyes. */
 export function getFaceBounds(landmarks: readonly Point[]): Region {
   return getBoundingRegion(landmarks, getDirection(landmarks[LEFT_EYE_OUTER], landmarks[RIGHT_EYE_OUTER]));
@@ -71,5 +74,6 @@ export function getAlignedCrop(landmarks: readonly Point[]): Region {
     size: Math.hypot(dotSum, crossSum) / squareSum,
     rotation: Math.atan2(crossSum, dotSum),
   };
-  return { ...fit, center: getRegionPoint(fit, -templateCenter.x, -templateCenter.y) };
+  const center = getRegionPoint(fit, -templateCenter.x, -templateCenter.y);
+  return scaleRegion({ ...fit, center }, ALIGNED_CROP_SCALE);
 }

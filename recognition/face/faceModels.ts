@@ -1,7 +1,7 @@
 import { getFaceCrop } from './faceGeometry';
 import { Detector, type DetectorConfig } from '../inference/Detector';
 import { Landmarker, type LandmarkerConfig } from '../inference/Landmarker';
-import type { Models } from '../inference/Model';
+import type { ModelLoader } from '../inference/Model';
 import { type InputFormat, RegionModel } from '../inference/RegionModel';
 
 const DETECTOR_CONFIG: DetectorConfig = {
@@ -22,11 +22,12 @@ const DETECTOR_CONFIG: DetectorConfig = {
 };
 
 const LANDMARKER_CONFIG: LandmarkerConfig = {
-  input: { size: 192, channelMeans: [0, 0, 0], divisor: 255, border: 'black', meteringScale: 0.5 },
+  input: { size: 192, channelMeans: [0, 0, 0], divisor: 255, border: 'replicate', meteringScale: 0.5 },
   landmarkOutputName: 'conv2d_21',
   presenceOutputName: 'conv2d_31',
   // This output is a logit, so 0 is a probability of 0.5.
   minPresence: 0,
+  minPresenceToRetry: -3,
   getCropRegion: getFaceCrop,
   cropTolerance: { offset: 0.08, size: 0.15, rotationDegrees: 8 },
 };
@@ -42,13 +43,13 @@ const EMBEDDING_INPUT: InputFormat = {
 export interface FaceModels {
   detector: Pick<Detector, 'detectObjects'>;
   landmarker: Pick<Landmarker, 'findLandmarks'>;
-  embedder: Pick<RegionModel, 'run'>;
+  embedder: Pick<RegionModel, 'run' | 'runMirrored'>;
 }
 
-export function createFaceModels(models: Models): FaceModels {
+export async function loadFaceModels(loadModel: ModelLoader): Promise<FaceModels> {
   return {
-    detector: new Detector(models.faceDetector, DETECTOR_CONFIG),
-    landmarker: new Landmarker(models.faceLandmarks, LANDMARKER_CONFIG),
-    embedder: new RegionModel(models.faceEmbedding, EMBEDDING_INPUT),
+    detector: new Detector(await loadModel('faceDetector'), DETECTOR_CONFIG),
+    landmarker: new Landmarker(await loadModel('faceLandmarks'), LANDMARKER_CONFIG),
+    embedder: new RegionModel(await loadModel('faceEmbedding'), EMBEDDING_INPUT),
   };
 }

@@ -30,9 +30,12 @@ const CROP_LANDMARKS = [
   ...[INDEX_FINGER, MIDDLE_FINGER, RING_FINGER, LITTLE_FINGER].flatMap(({ mcp, pip }) => [mcp, pip]),
 ];
 
-/** MediaPipe's expansions from a box to the landmark model's crop. `shift` is in side lengths. */
-const PALM_EXPANSION = { scale: 2.6, shift: 0.5 };
+/** Expansions from a box to the landmark model's crop; both give a crop of one size. `shift` is in sides. */
+const PALM_EXPANSION = { scale: 2.8, shift: 0.5 };
 const LANDMARK_EXPANSION = { scale: 2, shift: 0.1 };
+
+/** In palm lengths. Hands held side by side are about twice as far apart. */
+const MIN_HAND_DISTANCE = 0.5;
 
 /** Returns the rotation at which the fingers point up. */
 function getHandRotation(wrist: Point, middleMcp: Point): number {
@@ -58,4 +61,10 @@ export function getPalmBox(landmarks: readonly Point[]): Pick<Region, 'center' |
   const wrist = landmarks[WRIST];
   const middleMcp = landmarks[MIDDLE_FINGER.mcp];
   return { center: getCentroid([wrist, middleMcp]), size: getDistance(wrist, middleMcp) };
+}
+
+/** Whether two sets of landmarks, which may come from crops of different sizes, describe one hand. */
+export function isSameHand(first: readonly Point[], second: readonly Point[]): boolean {
+  const palmLength = Math.max(getPalmBox(first).size, getPalmBox(second).size);
+  return getDistance(getCentroid(first), getCentroid(second)) < MIN_HAND_DISTANCE * palmLength;
 }

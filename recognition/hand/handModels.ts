@@ -1,7 +1,7 @@
 import { getHandCrop } from './handGeometry';
 import { Detector, type DetectorConfig } from '../inference/Detector';
 import { Landmarker, type LandmarkerConfig } from '../inference/Landmarker';
-import type { Models } from '../inference/Model';
+import type { ModelLoader } from '../inference/Model';
 
 const DETECTOR_CONFIG: DetectorConfig = {
   input: {
@@ -26,7 +26,8 @@ const LANDMARKER_CONFIG: LandmarkerConfig = {
   input: { size: 224, channelMeans: [0, 0, 0], divisor: 255, border: 'replicate', meteringScale: 0.5 },
   landmarkOutputName: 'Identity',
   presenceOutputName: 'Identity_1',
-  minPresence: 0.5,
+  minPresence: 0.75,
+  minPresenceToRetry: 0.2,
   getCropRegion: getHandCrop,
   cropTolerance: { offset: 0.1, size: 0.25, rotationDegrees: 20 },
 };
@@ -36,9 +37,9 @@ export interface HandModels {
   landmarker: Pick<Landmarker, 'findLandmarks'>;
 }
 
-export function createHandModels(models: Models): HandModels {
+export async function loadHandModels(loadModel: ModelLoader): Promise<HandModels> {
   return {
-    detector: new Detector(models.palmDetector, DETECTOR_CONFIG),
-    landmarker: new Landmarker(models.handLandmarks, LANDMARKER_CONFIG),
+    detector: new Detector(await loadModel('palmDetector'), DETECTOR_CONFIG),
+    landmarker: new Landmarker(await loadModel('handLandmarks'), LANDMARKER_CONFIG),
   };
 }

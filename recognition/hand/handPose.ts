@@ -6,9 +6,16 @@ const MIN_EXTENDED_RATIO = 1.15;
 const MAX_FOLDED_RATIO = 1.05;
 const MAX_BEND_DEGREES = 60;
 
+/** In palm widths. A fist aimed at the lens has such short fingers that their ratios are noise. */
+const MIN_FINGER_LENGTH = 0.7;
+
 /** In finger lengths. The lower value keeps a narrow V-sign from flickering during a hold. */
 const MIN_TIP_GAP_TO_START = 0.33;
 const MIN_TIP_GAP_TO_CONTINUE = 0.28;
+
+function getFingerLength(landmarks: readonly Point[], { mcp, tip }: Finger): number {
+  return getDistance(landmarks[mcp], landmarks[tip]);
+}
 
 /** Returns the fingertip's distance from the wrist relative to the PIP joint's. */
 function getExtensionRatio(landmarks: readonly Point[], { pip, tip }: Finger): number {
@@ -19,7 +26,12 @@ function isExtended(landmarks: readonly Point[], finger: Finger): boolean {
   const palmDirection = getDirection(landmarks[WRIST], landmarks[finger.mcp]);
   const tipDirection = getDirection(landmarks[finger.pip], landmarks[finger.tip]);
   const bendDegrees = convertToDegrees(getAngleBetween(palmDirection, tipDirection));
-  return getExtensionRatio(landmarks, finger) >= MIN_EXTENDED_RATIO && bendDegrees <= MAX_BEND_DEGREES;
+  const palmWidth = getDistance(landmarks[INDEX_FINGER.mcp], landmarks[LITTLE_FINGER.mcp]);
+  return (
+    getExtensionRatio(landmarks, finger) >= MIN_EXTENDED_RATIO &&
+    bendDegrees <= MAX_BEND_DEGREES &&
+    getFingerLength(landmarks, finger) >= MIN_FINGER_LENGTH * palmWidth
+  );
 }
 
 function isFolded(landmarks: readonly Point[], finger: Finger): boolean {
@@ -28,10 +40,11 @@ function isFolded(landmarks: readonly Point[], finger: Finger): boolean {
 
 /** Returns the distance between the index and middle fingertips in finger lengths; negative when crossed. */
 function getTipGap(landmarks: readonly Point[]): number {
-  const getLength = ({ mcp, tip }: Finger): number => getDistance(landmarks[mcp], landmarks[tip]);
+  const meanLength =
+    (getFingerLength(landmarks, INDEX_FINGER) + getFingerLength(landmarks, MIDDLE_FINGER)) / 2;
   const indexTip = landmarks[INDEX_FINGER.tip];
   const middleTip = landmarks[MIDDLE_FINGER.tip];
-  const gap = getDistance(indexTip, middleTip) / ((getLength(INDEX_FINGER) + getLength(MIDDLE_FINGER)) / 2);
+  const gap = getDistance(indexTip, middleTip) / meanLength;
   const knuckleDirection = getDirection(landmarks[INDEX_FINGER.mcp], landmarks[RING_FINGER.mcp]);
   const isCrossed = getAngleBetween(getDirection(indexTip, middleTip), knuckleDirection) > Math.PI / 2;
   return isCrossed ? -gap : gap;
@@ -50,4 +63,8 @@ export function classifyHandPose(landmarks: readonly Point[], previousPose?: Han
   if (!hasTwoFingersUp) return 'other';
   const minTipGap = previousPose === 'vSign' ? MIN_TIP_GAP_TO_CONTINUE : MIN_TIP_GAP_TO_START;
   return getTipGap(landmarks) >= minTipGap ? 'vSign' : 'fingersTogether';
+}
+
+export function countVSigns(hands: readonly { pose: HandPose }[]): number {
+  return hands.filter(({ pose }) => pose === 'vSign').length;
 }

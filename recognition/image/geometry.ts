@@ -1,5 +1,7 @@
 import type { RgbaImage } from './RgbaImage';
 
+export const QUARTER_TURN = Math.PI / 2;
+
 /** In pixels, from the image's top left corner. */
 export interface Point {
   x: number;

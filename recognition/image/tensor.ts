@@ -94,3 +94,17 @@ export function blurTensor(tensor: Float32Array, size: number, scratch: Float32A
   averageNeighbors(tensor, scratch, CHANNEL_COUNT);
   averageNeighbors(scratch, tensor, CHANNEL_COUNT * size);
 }
+
+/** Swaps left and right in place. */
+export function mirrorTensor(tensor: Float32Array, size: number): void {
+  const rowLength = size * CHANNEL_COUNT;
+  for (let rowStart = 0; rowStart < tensor.length; rowStart += rowLength) {
+    tensor.subarray(rowStart, rowStart + rowLength).reverse();
+  }
+  // Reversing a row also reversed each pixel's channels.
+  for (let index = 0; index < tensor.length; index += CHANNEL_COUNT) {
+    const blue = tensor[index];
+    tensor[index] = tensor[index + 2];
+    tensor[index + 2] = blue;
+  }
+}

@@ -21,6 +21,8 @@ export interface LandmarkerConfig {
   presenceOutputName: string;
   /** The object is present when the presence output is at least this value. */
   minPresence: number;
+  /** From this value up to `minPresence`, a first pass is doubtful. */
+  minPresenceToRetry: number;
   /** Returns the crop in which the model expects an object with these landmarks. */
   getCropRegion(landmarks: readonly Landmark[]): Region;
   /** How far a crop may differ from the expected one. `offset` and `size` are fractions of its side. */
@@ -40,22 +42,29 @@ export class Landmarker {
 
   /**
    * Returns the landmarks of the object in `region`, or null when it holds none. An imprecise detection or a
-   * movement since the last frame distorts them, so a crop that proves to fit badly gets a second pass.
+   * movement since the last frame distorts them, so a doubtful result or a crop that proves to fit badly gets
+   * a second pass on the corrected crop.
    */
   async findLandmarks(image: RgbaImage, region: Region): Promise<Landmark[] | null> {
-    const landmarks = await this.runPass(image, region);
-    if (!landmarks) return null;
-    const expectedRegion = this.config.getCropRegion(landmarks);
-    return this.isWithinTolerance(region, expectedRegion) ? landmarks : this.runPass(image, expectedRegion);
+    const { minPresenceToRetry, minPresence } = this.config;
+    const firstPass = await this.runPass(image, region);
+    if (firstPass.presence < minPresenceToRetry) return null;
+
+    const expectedRegion = this.config.getCropRegion(firstPass.landmarks);
+    if (firstPass.presence >= minPresence && this.isWithinTolerance(region, expectedRegion))
+      return firstPass.landmarks;
+    const secondPass = await this.runPass(image, expectedRegion);
+    return secondPass.presence >= minPresence ? secondPass.landmarks : null;
   }
 
-  private async runPass(image: RgbaImage, region: Region): Promise<Landmark[] | null> {
-    const { input, landmarkOutputName, presenceOutputName, minPresence } = this.config;
+  private async runPass(
+    image: RgbaImage,
+    region: Region,
+  ): Promise<{ landmarks: Landmark[]; presence: number }> {
+    const { input, landmarkOutputName, presenceOutputName } = this.config;
     const outputs = await this.model.run(image, region);
-    if (outputs[presenceOutputName][0] < minPresence) return null;
-
     const values = outputs[landmarkOutputName];
-    return Array.from({ length: values.length / 3 }, (_, index) => {
+    const landmarks = Array.from({ length: values.length / 3 }, (_, index) => {
       const { x, y } = getRegionPoint(
         region,
         values[3 * index] / input.size - 0.5,
@@ -63,6 +72,7 @@ export class Landmarker {
       );
       return { x, y, z: (values[3 * index + 2] / input.size) * region.size };
     });
+    return { landmarks, presence: outputs[presenceOutputName][0] };
   }
 
   private isWithinTolerance(actual: Region, expected: Region): boolean {

@@ -17,4 +17,4 @@ export interface Model {
   run(input: Float32Array<ArrayBuffer>): Promise<ModelOutputs>;
 }
 
-export type Models = Record<ModelName, Model>;
+export type ModelLoader = (name: ModelName) => Promise<Model>;

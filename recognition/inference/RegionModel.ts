@@ -2,7 +2,7 @@ import type { Model, ModelOutputs } from './Model';
 import { measureExposure } from '../image/exposure';
 import { type Region, scaleRegion } from '../image/geometry';
 import type { RgbaImage } from '../image/RgbaImage';
-import { blurTensor, CHANNEL_COUNT, sampleRegion, type TensorFormat } from '../image/tensor';
+import { blurTensor, CHANNEL_COUNT, mirrorTensor, sampleRegion, type TensorFormat } from '../image/tensor';
 
 export interface InputFormat extends TensorFormat {
   /** The central fraction of the region's side on which exposure is measured. */
@@ -24,6 +24,17 @@ export class RegionModel {
   }
 
   run(image: RgbaImage, region: Region): Promise<ModelOutputs> {
+    this.fillInput(image, region);
+    return this.model.run(this.input);
+  }
+
+  runMirrored(image: RgbaImage, region: Region): Promise<ModelOutputs> {
+    this.fillInput(image, region);
+    mirrorTensor(this.input, this.format.size);
+    return this.model.run(this.input);
+  }
+
+  private fillInput(image: RgbaImage, region: Region): void {
     const { size, meteringScale, denoiseBelowBrightness = 0 } = this.format;
     const { brightness, gain } = measureExposure(image, scaleRegion(region, meteringScale));
     sampleRegion(image, region, gain, this.format, this.input);
@@ -31,6 +42,5 @@ export class RegionModel {
       this.blurScratch ??= new Float32Array(this.input.length);
       blurTensor(this.input, size, this.blurScratch);
     }
-    return this.model.run(this.input);
   }
 }

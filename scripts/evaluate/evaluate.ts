@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 
 import { loadNodeModel } from '@/dev/litert/loadNodeModel';
-import { ModelRecognizer } from '@/services/ModelRecognizer';
+import { loadPipelineModels, type PipelineModels } from '@/recognition/pipelineModels';
 
 import { type AccuracyReport, findMissedTargets } from './accuracyTargets';
 import { evaluateFaces } from './evaluateFaces';
@@ -13,12 +13,10 @@ const USAGE = `Usage:
   npm run evaluate -- faces DIR      face accuracy on the photos in DIR/manifest.csv
   npm run evaluate -- targets DIR    both, on DIR/gestures and DIR/faces; fails when a target is missed`;
 
-const recognizer = new ModelRecognizer(loadNodeModel);
-
-async function checkTargets(directory: string): Promise<AccuracyReport> {
+async function checkTargets(models: PipelineModels, directory: string): Promise<AccuracyReport> {
   const report = {
-    faces: await evaluateFaces(recognizer, join(directory, 'faces')),
-    gestures: await evaluateGestures(recognizer, join(directory, 'gestures')),
+    faces: await evaluateFaces(models.face, join(directory, 'faces')),
+    gestures: await evaluateGestures(models, join(directory, 'gestures')),
   };
   const missedTargets = findMissedTargets(report);
   if (missedTargets.length > 0) throw new Error(missedTargets.join('\n'));
@@ -26,8 +24,9 @@ async function checkTargets(directory: string): Promise<AccuracyReport> {
 }
 
 runCommand(async ([subcommand, directory]) => {
-  if (subcommand === 'gestures' && directory) return evaluateGestures(recognizer, directory);
-  if (subcommand === 'faces' && directory) return evaluateFaces(recognizer, directory);
-  if (subcommand === 'targets' && directory) return checkTargets(directory);
+  const models = await loadPipelineModels(loadNodeModel);
+  if (subcommand === 'gestures' && directory) return evaluateGestures(models, directory);
+  if (subcommand === 'faces' && directory) return evaluateFaces(models.face, directory);
+  if (subcommand === 'targets' && directory) return checkTargets(models, directory);
   throw new Error(USAGE);
 });

@@ -1,13 +1,17 @@
 import { ENROLMENT_SEARCH_TARGET } from '@/recognition/enrolment/enrolment';
+import type { FaceModels } from '@/recognition/face/faceModels';
+import { FaceTracker } from '@/recognition/face/FaceTracker';
 import { type FaceSignature, matchesAnySignature } from '@/recognition/face/signature';
-import type { RgbaImage } from '@/recognition/image/RgbaImage';
-import type { Recognizer } from '@/services/Recognizer';
+import type { SearchTarget } from '@/recognition/FrameObservation';
 
 import { type ManifestRow, readManifest } from './manifest';
 import { blurImage, type Condition, darkenByFactor, readPhoto, rollImage } from './photos';
 import { printTallies, Tally } from './Tally';
 
 const DARK_BRIGHTNESS_FACTOR = 0.25;
+
+/** Measures faces as a ringing alarm does, without favoring any enrolled face. */
+const PROBE_SEARCH_TARGET: SearchTarget = { ownerSignatures: [], requiredVSignCount: 1 };
 
 type FaceRow = ManifestRow<'subject' | 'source_repo'>;
 
@@ -20,15 +24,6 @@ interface FaceRates {
 }
 
 export type FaceReport = FaceRates & Record<'rolled' | 'dark' | 'blurred', FaceRates>;
-
-/** Returns the signature of the largest face. */
-export async function findSignature(
-  recognizer: Recognizer,
-  image: RgbaImage,
-): Promise<FaceSignature | undefined> {
-  const { faces } = await recognizer.createTracker().analyzeFrame(image, ENROLMENT_SEARCH_TARGET);
-  return faces.at(0)?.signature;
-}
 
 /** Compares each pair of rows within a source once, with the earlier row as the enrolled reference. */
 function comparePairs(
@@ -57,22 +52,24 @@ function comparePairs(
   };
 }
 
-/** A condition degrades only the probe, as when the owner enrolled by day and wakes in the dark. */
-export async function evaluateFaces(recognizer: Recognizer, directory: string): Promise<FaceReport> {
+/** Takes each photo's largest face. A condition degrades only the probe: people enrol in good light. */
+export async function evaluateFaces(models: FaceModels, directory: string): Promise<FaceReport> {
   const rows = readManifest(directory, ['subject', 'source_repo']);
-  async function findSignatures(applyCondition: Condition): Promise<RowSignatures> {
+  async function findSignatures(target: SearchTarget, applyCondition: Condition): Promise<RowSignatures> {
     const signatures: RowSignatures = [];
     for (const { path } of rows) {
-      signatures.push(await findSignature(recognizer, await applyCondition(await readPhoto(path))));
+      const image = await applyCondition(await readPhoto(path));
+      const faces = await new FaceTracker(models).findFaces(image, target);
+      signatures.push(faces.at(0)?.signature);
     }
     return signatures;
   }
 
-  const references = await findSignatures((image) => image);
+  const references = await findSignatures(ENROLMENT_SEARCH_TARGET, (image) => image);
   const evaluateCondition = async (title: string, applyCondition: Condition): Promise<FaceRates> =>
-    comparePairs(title, rows, references, await findSignatures(applyCondition));
+    comparePairs(title, rows, references, await findSignatures(PROBE_SEARCH_TARGET, applyCondition));
   return {
-    ...comparePairs('Original', rows, references, references),
+    ...(await evaluateCondition('Original', (image) => image)),
     rolled: await evaluateCondition('Rolled', rollImage),
     dark: await evaluateCondition('Dark', (image) => darkenByFactor(image, DARK_BRIGHTNESS_FACTOR)),
     blurred: await evaluateCondition('Blurred', blurImage),

@@ -1,6 +1,7 @@
 import { type Challenge, getVerdict } from '@/recognition/challenge/verdict';
+import { FrameAnalyzer } from '@/recognition/FrameAnalyzer';
 import type { RgbaImage } from '@/recognition/image/RgbaImage';
-import type { FrameTracker, Recognizer } from '@/services/Recognizer';
+import type { PipelineModels } from '@/recognition/pipelineModels';
 
 import { type ManifestRow, readManifest } from './manifest';
 import { blurImage, type Condition, darkenToMean, readPhoto, rollImage } from './photos';
@@ -21,16 +22,16 @@ interface GestureRates {
 export type GestureReport = GestureRates & Record<'rolled' | 'dark' | 'blurred', GestureRates>;
 
 async function passesChallenge(
-  tracker: FrameTracker,
+  analyzer: FrameAnalyzer,
   image: RgbaImage,
   requiredVSignCount: 1 | 2,
 ): Promise<boolean> {
   const challenge: Challenge = { ownerSignatures: [], requiredVSignCount };
-  return getVerdict(await tracker.analyzeFrame(image, challenge), challenge).status === 'hold';
+  return getVerdict(await analyzer.analyzeFrame(image, challenge), challenge).status === 'hold';
 }
 
 async function evaluateCondition(
-  recognizer: Recognizer,
+  models: PipelineModels,
   rows: GestureRow[],
   title: string,
   applyCondition: Condition,
@@ -44,16 +45,16 @@ async function evaluateCondition(
   const classTallies = new Map(rows.map((row) => [row.label ?? row.expected_v, new Tally()]));
   for (const row of rows) {
     const image = await applyCondition(await readPhoto(row.path));
-    const tracker = recognizer.createTracker();
-    const isAccepted = await passesChallenge(tracker, image, 1);
+    const analyzer = new FrameAnalyzer(models);
+    const isAccepted = await passesChallenge(analyzer, image, 1);
     classTallies.get(row.label ?? row.expected_v)?.addTrial(isAccepted);
     if (row.expected_v === 'no') totals.falseAccepts.addTrial(isAccepted);
     if (row.expected_v !== 'yes') continue;
 
     totals.recall.addTrial(isAccepted);
-    // The tracker now follows the first hand while it searches for a second, which invites a duplicate.
-    if (row.two_v_hands === '0') totals.oneHandAsTwo.addTrial(await passesChallenge(tracker, image, 2));
-    if (row.two_v_hands === '1') totals.twoHandRecall.addTrial(await passesChallenge(tracker, image, 2));
+    // The analyzer now follows the first hand while it searches for a second, which invites a duplicate.
+    if (row.two_v_hands === '0') totals.oneHandAsTwo.addTrial(await passesChallenge(analyzer, image, 2));
+    if (row.two_v_hands === '1') totals.twoHandRecall.addTrial(await passesChallenge(analyzer, image, 2));
   }
 
   printTallies(`${title}: accepted as a V-sign`, [...classTallies, ...Object.entries(totals)]);
@@ -64,8 +65,8 @@ async function evaluateCondition(
   };
 }
 
-/** Judges each photo as the first frame of a new tracker, and prints a table per condition. */
-export async function evaluateGestures(recognizer: Recognizer, directory: string): Promise<GestureReport> {
+/** Judges each photo as a single untracked frame, and prints a table per condition. */
+export async function evaluateGestures(models: PipelineModels, directory: string): Promise<GestureReport> {
   const rows = readManifest(directory, ['expected_v']);
   const invalidRow = rows.find((row) => !EXPECTED_V_VALUES.includes(row.expected_v));
   if (invalidRow) {
@@ -74,11 +75,9 @@ export async function evaluateGestures(recognizer: Recognizer, directory: string
     );
   }
   return {
-    ...(await evaluateCondition(recognizer, rows, 'Original', (image) => image)),
-    rolled: await evaluateCondition(recognizer, rows, 'Rolled', rollImage),
-    dark: await evaluateCondition(recognizer, rows, 'Dark', (image) =>
-      darkenToMean(image, DARK_MEAN_BRIGHTNESS),
-    ),
-    blurred: await evaluateCondition(recognizer, rows, 'Blurred', blurImage),
+    ...(await evaluateCondition(models, rows, 'Original', (image) => image)),
+    rolled: await evaluateCondition(models, rows, 'Rolled', rollImage),
+    dark: await evaluateCondition(models, rows, 'Dark', (image) => darkenToMean(image, DARK_MEAN_BRIGHTNESS)),
+    blurred: await evaluateCondition(models, rows, 'Blurred', blurImage),
   };
 }

@@ -15,7 +15,7 @@ const MIN_BLUR_SIGMA = 0.3;
 /** A deterministic degradation of a photo. It leaves its argument unchanged. */
 export type Condition = (image: RgbaImage) => RgbaImage | Promise<RgbaImage>;
 
-async function renderImage(pipeline: Sharp): Promise<RgbaImage> {
+export async function renderImage(pipeline: Sharp): Promise<RgbaImage> {
   const { data, info } = await pipeline
     .toColourspace('srgb')
     .ensureAlpha()
