@@ -17,8 +17,13 @@ export function PandaAvatar({ avatarId, size, tint }: PandaAvatarProps): ReactEl
 
   return (
     <View testID={`avatar-${avatarId}`} style={{ width: size, height: size }}>
-      <Image alt="" source={backdrop} tintColor={tint ?? avatar.tint} style={StyleSheet.absoluteFill} />
-      <Image alt="" source={avatar.image} style={StyleSheet.absoluteFill} />
+      <Image
+        accessibilityLabel=""
+        source={backdrop}
+        tintColor={tint ?? avatar.tint}
+        style={StyleSheet.absoluteFill}
+      />
+      <Image accessibilityLabel="" source={avatar.image} style={StyleSheet.absoluteFill} />
     </View>
   );
 }
