@@ -35,9 +35,7 @@ describe.each([
   });
 
   test('defines exactly the members of the TypeScript binding', () => {
-    const definedNames = [...source.matchAll(/(?:Function|Constant)(?:<.+>)?\("(\w+)"\)/g)].map(
-      ([, name]) => name,
-    );
+    const definedNames = [...source.matchAll(/Function(?:<.+>)?\("(\w+)"\)/g)].map(([, name]) => name);
 
     expect(definedNames.sort()).toEqual(readBindingMemberNames(moduleName).sort());
   });
