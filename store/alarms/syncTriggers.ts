@@ -1,7 +1,7 @@
 import { disableAlarm } from '@/domain/alarms/alarm';
 import {
-  addHiddenTriggers,
   findRingingTriggerIds,
+  inferPendingTriggers,
   listTriggerIds,
   recordTriggerIds,
 } from '@/domain/alarms/triggers/pendingTriggers';
@@ -40,7 +40,7 @@ export async function syncTriggers(context: SliceContext, options: TriggerSyncOp
     now,
   });
   const pending = snapshot
-    ? addHiddenTriggers(snapshot.triggers, triggers, knownIds)
+    ? inferPendingTriggers(snapshot.triggers, triggers, knownIds)
     : [...knownIds].map((id) => ({ id, mode: settings.alarmMode }));
   const ringingIds = findRingingTriggerIds(pending, alarms, recentSessions.filter(isSessionOpen));
   // A trigger with an unknown id may belong to an alarm that could not be read.

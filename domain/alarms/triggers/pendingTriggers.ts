@@ -23,17 +23,24 @@ export function recordTriggerIds(
 }
 
 /**
- * iOS lists no system trigger while the alarm permission is revoked. The unplanned ones are assumed to be
- * pending, so that they are cancelled and cannot return with the permission.
+ * Returns the triggers to treat as pending, given those that the scheduler `listed`:
+ *
+ * - A planned trigger that is unconfirmed is left out, so that it is scheduled again.
+ * - iOS lists no system trigger while the alarm permission is revoked. The unplanned ones are added, so that
+ *   they are cancelled and cannot return with the permission.
  */
-export function addHiddenTriggers(
+export function inferPendingTriggers(
   listed: PendingTrigger[],
   planned: Trigger[],
   knownIds: ReadonlySet<string>,
 ): PendingTrigger[] {
-  const hiddenIds = new Set(knownIds);
-  [...listed, ...planned].forEach(({ id }) => hiddenIds.delete(id));
-  return [...listed, ...[...hiddenIds].map((id) => ({ id, mode: 'system' as const }))];
+  const listedIds = new Set(listed.map(({ id }) => id));
+  const plannedIds = new Set(planned.map(({ id }) => id));
+  const hiddenIds = [...knownIds].filter((id) => !listedIds.has(id) && !plannedIds.has(id));
+  return [
+    ...listed.filter(({ id, isUnconfirmed }) => !(isUnconfirmed && plannedIds.has(id))),
+    ...hiddenIds.map((id) => ({ id, mode: 'system' as const })),
+  ];
 }
 
 /** Returns the ids of the triggers that may ring for `openSessions`. Cancelling one could end the alert. */

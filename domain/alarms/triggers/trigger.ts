@@ -39,6 +39,8 @@ export interface Trigger extends TriggerDefinition {
 export interface PendingTrigger extends Pick<Trigger, 'id' | 'mode'> {
   /** The session that a non-repeating notification rings for. The system facility does not report it. */
   session?: SessionKey;
+  /** True if the trigger is only on record, and the system may have dropped it. */
+  isUnconfirmed?: boolean;
 }
 
 /** An enabled alarm whose next occurrence, `dueLocal`, lies ahead. */

@@ -33,6 +33,7 @@ type RequestData = z.infer<typeof requestDataSchema>;
  * foreground, where reconciliation finds the due occurrence.
  */
 export class NotificationFacility implements AlarmFacility {
+  private readonly idsAddedSinceLaunch = new Set<string>();
   private postponedAt: Date | null = null;
 
   constructor(
@@ -59,7 +60,9 @@ export class NotificationFacility implements AlarmFacility {
     const openSessions = (await this.readRequests()).get(RE_RING_ID)?.sessions ?? [];
     const newSessions = sessions.filter((key) => !includesSession(openSessions, key)).map(toSessionKey);
     // Replacing the request restarts its interval.
-    if (newSessions.length > 0) await this.addReRing({ sessions: [...openSessions, ...newSessions], alert });
+    if (newSessions.length > 0 || this.isUnconfirmed(RE_RING_ID)) {
+      await this.addReRing({ sessions: [...openSessions, ...newSessions], alert });
+    }
   }
 
   async postponeReRing(): Promise<void> {
@@ -87,7 +90,12 @@ export class NotificationFacility implements AlarmFacility {
     return {
       triggers: [...requests]
         .filter(([id]) => id !== RE_RING_ID)
-        .map(([id, data]) => ({ id, mode: 'notification', session: data?.sessions.at(0) })),
+        .map(([id, data]) => ({
+          id,
+          mode: 'notification',
+          session: data?.sessions.at(0),
+          isUnconfirmed: this.isUnconfirmed(id),
+        })),
       // Clearing a notification produces no event, so no stop is ever counted.
       openSessions: (requests.get(RE_RING_ID)?.sessions ?? []).map((key) => ({ ...key, stopCount: 0 })),
       completedSessions: [],
@@ -100,6 +108,11 @@ export class NotificationFacility implements AlarmFacility {
   subscribe(listener: () => void): () => void {
     const subscription = this.binding.addNotificationReceivedListener(listener);
     return () => subscription.remove();
+  }
+
+  /** Android's Force stop removes the system alarm behind a request, which expo-notifications still lists. */
+  private isUnconfirmed(identifier: string): boolean {
+    return this.platform === 'android' && !this.idsAddedSinceLaunch.has(identifier);
   }
 
   private getForegroundBehavior(): NotificationBehavior {
@@ -140,6 +153,7 @@ export class NotificationFacility implements AlarmFacility {
           ? { ...trigger, channelId: await this.createChannel(data.alert) }
           : trigger,
     });
+    this.idsAddedSinceLaunch.add(identifier);
   }
 
   /** Android fixes the sound of a channel, so each ringtone has its own. Resolves to the channel's id. */

@@ -1,3 +1,5 @@
+import { DeviceScheduler } from '@/services/device/scheduler/DeviceScheduler';
+import { createAppStore } from '@/store/createAppStore';
 import { AlarmApp, launchAlarmApp, launchRingingApp } from '@/test/AlarmApp';
 import { listFiringTimes, setAlarmMode } from '@/test/alarmDevice';
 import { buildAlarm, buildAlarms, buildDraft, getAlarmPlayback } from '@/test/alarms';
@@ -160,4 +162,17 @@ describe("AlarmKit's limit", () => {
 
     expect(await app.state.saveAlarm(buildDraft({ id: 'alarm-2', hour: 9 }))).toEqual({ status });
   });
+});
+
+test('a new process on Android schedules the listed notifications again, in case of a Force stop', async () => {
+  const app = await launchAlarmApp({ platform: 'android', mode: 'notification' });
+  const { systemAlarm, notifications } = app.scheduler;
+  const scheduler = new DeviceScheduler('android', systemAlarm, notifications, app.device.clock);
+  const scheduleNotification = jest.spyOn(notifications, 'scheduleNotificationAsync');
+
+  await createAppStore({ ...app.device, scheduler })
+    .getState()
+    .loadApp();
+
+  expect(scheduleNotification).toHaveBeenCalledTimes(20);
 });
