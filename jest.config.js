@@ -31,6 +31,7 @@ module.exports = {
       moduleNameMapper: {
         ...sharedConfig.moduleNameMapper,
         '^react-native-gesture-handler$': 'react-native-gesture-handler/src/index.ts',
+        '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
         '^react-native-gesture-handler/(ReanimatedSwipeable)$':
           'react-native-gesture-handler/src/components/$1',
       },
