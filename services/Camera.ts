@@ -20,7 +20,7 @@ export interface FrameSource {
   captureFrame(): Promise<CameraFrame>;
 }
 
-/** Neither callback is called while another app holds the camera. */
+/** While another app holds the camera, Android calls neither callback, and on iOS each capture rejects. */
 export interface CameraPreviewProps {
   /** `source` works until the preview unmounts. */
   onReady: (source: FrameSource) => void;

@@ -4,6 +4,7 @@ import type { CameraFrame, FrameSource } from './Camera';
 import type { Recognizer } from './Recognizer';
 
 export const CAPTURE_TIMEOUT_MS = 5000;
+export const CAPTURE_RETRY_DELAY_MS = 400;
 export const MODEL_TIMEOUT_MS = 30_000;
 /** Lets touches, timers and renders run, even when capture and inference block the JavaScript thread. */
 const FRAME_DELAY_MS = 25;
@@ -28,6 +29,10 @@ interface CaptureLoopOptions {
   onFault: (fault: CaptureFault) => void;
 }
 
+function waitForDelay(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
 /** Resolves to the value of `promise`, or to null if it rejects or is still pending after `timeoutMs`. */
 function resolveWithin<T>(promise: Promise<T>, timeoutMs: number): Promise<T | null> {
   return new Promise((resolve) => {
@@ -36,8 +41,18 @@ function resolveWithin<T>(promise: Promise<T>, timeoutMs: number): Promise<T | n
   });
 }
 
-async function captureFrame(source: FrameSource): Promise<CameraFrame | null> {
-  const capture = source.captureFrame().catch(() => null);
+/** A camera can reject one capture while it starts or reconfigures, which is not yet a fault. */
+async function captureWithRetry(source: FrameSource, signal: AbortSignal): Promise<CameraFrame | null> {
+  try {
+    return await source.captureFrame();
+  } catch {
+    await waitForDelay(CAPTURE_RETRY_DELAY_MS);
+    return signal.aborted ? null : source.captureFrame().catch(() => null);
+  }
+}
+
+async function captureWithTimeout(source: FrameSource, signal: AbortSignal): Promise<CameraFrame | null> {
+  const capture = captureWithRetry(source, signal);
   const frame = await resolveWithin(capture, CAPTURE_TIMEOUT_MS);
   if (!frame) void capture.then((lateFrame) => lateFrame?.release());
   return frame;
@@ -51,7 +66,7 @@ async function processFrames(options: CaptureLoopOptions): Promise<CaptureFault 
   if (!tracker) return 'modelFailed';
 
   while (!signal.aborted) {
-    const frame = await captureFrame(source);
+    const frame = await captureWithTimeout(source, signal);
     if (!frame) return 'cameraFailed';
 
     const capturedAtMs = performance.now();
@@ -66,7 +81,7 @@ async function processFrames(options: CaptureLoopOptions): Promise<CaptureFault 
     } finally {
       frame.release();
     }
-    await new Promise((resolve) => setTimeout(resolve, FRAME_DELAY_MS));
+    await waitForDelay(FRAME_DELAY_MS);
   }
   return null;
 }

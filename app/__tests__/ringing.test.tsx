@@ -100,8 +100,8 @@ describe('two-hand challenge', () => {
 
     await showScene(device, 'oneVSign');
 
-    expect(screen.getByLabelText('First V: seen')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Second V: not seen yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1st V: seen')).toBeOnTheScreen();
+    expect(screen.getByLabelText('2nd V: not seen yet')).toBeOnTheScreen();
   });
 
   it('tells the user to stand the phone up', async () => {
@@ -134,7 +134,7 @@ describe('overlapping alarms', () => {
   it('shows both labels', async () => {
     await ringTwoAlarms();
 
-    expect(screen.getByText('Work · Gym · Monday 11 January')).toBeOnTheScreen();
+    expect(screen.getByText('Work · Gym')).toBeOnTheScreen();
   });
 
   it('ends both with one hold and one photo', async () => {

@@ -4,6 +4,7 @@ import type { FakeCamera } from '@/dev/FakeCamera';
 import { EMERGENCY_SENTENCE } from '@/domain/ringing/emergencyStop';
 import { RECOVERY_DURATION_MS, RETRY_DELAY_MS } from '@/hooks/useCamera';
 import { CAMERA_START_TIMEOUT_MS } from '@/hooks/useCaptureLoop';
+import { CAPTURE_RETRY_DELAY_MS } from '@/services/captureLoop';
 import type { PermissionStatus } from '@/services/Permissions';
 import { listFiringTimes } from '@/test/alarmDevice';
 import { getAlarmPlayback } from '@/test/alarms';
@@ -103,7 +104,7 @@ describe('camera failure', () => {
   it.each(['mountFails', 'captureFails'] as const)('shows an error for %s', async (fault) => {
     await openRingingWithFault(fault);
 
-    await advanceTime(FRAME_INTERVAL_MS);
+    await advanceTime(CAPTURE_RETRY_DELAY_MS + 2 * FRAME_INTERVAL_MS);
 
     expect(screen.getByText("The camera isn't working")).toBeOnTheScreen();
   });

@@ -9,17 +9,12 @@ interface CameraFaultMessageProps {
 }
 
 const FAULT_TEXTS: Record<CameraFault, InstructionText> = {
-  cameraBusy: { title: 'Camera in use', hint: "End your call or close the other app. We'll keep trying." },
-  cameraFailed: {
-    title: "The camera isn't working",
-    hint: "Another app may be using it. We'll keep trying.",
-  },
-  modelFailed: {
-    title: "We can't see you just now",
-    hint: "That's our fault, not yours. We'll keep trying.",
-  },
+  cameraBusy: { title: 'Camera in use', hint: 'End your call or close the other app.' },
+  cameraFailed: { title: "The camera isn't working", hint: 'Another app may be using it.' },
+  modelFailed: { title: "We can't see you just now", hint: "That's our fault, not yours." },
 };
 
 export function CameraFaultMessage({ fault }: CameraFaultMessageProps): ReactElement {
-  return <Instruction {...FAULT_TEXTS[fault]} titleVariant="heading" />;
+  const { title, hint } = FAULT_TEXTS[fault];
+  return <Instruction title={title} hint={`${hint}\nWe'll keep trying.`} titleVariant="heading" />;
 }

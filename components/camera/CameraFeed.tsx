@@ -19,13 +19,19 @@ interface CameraFeedProps {
 const MIN_HEIGHT = { regular: 260, smallPhone: 160 };
 
 /** The live picture, filling the free space. After a fault an illustration covers the retries. */
-export function CameraFeed(props: CameraFeedProps): ReactElement {
-  const { camera, children } = props;
+export function CameraFeed({ camera, consumer, children }: CameraFeedProps): ReactElement {
+  const overlay = camera.fault ? null : children;
   const minHeight = useIsSmallPhone() ? MIN_HEIGHT.smallPhone : MIN_HEIGHT.regular;
 
   return (
     <View style={[styles.feed, { minHeight }]}>
-      {camera.isOpen ? <OpenCamera {...props} /> : children}
+      {camera.isOpen ? (
+        <OpenCamera camera={camera} consumer={consumer}>
+          {overlay}
+        </OpenCamera>
+      ) : (
+        overlay
+      )}
       {camera.fault && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>
           <Scene name="error" height={minHeight} />

@@ -34,7 +34,7 @@ export function ChallengeView({ camera, challenge, ...listeners }: ChallengeView
       <View style={[styles.outline, getRaisedStyle(colors)]}>
         <View style={styles.clip}>
           <CameraFeed camera={camera} consumer={consumer}>
-            {!camera.fault && <Checklist challenge={challenge} feedback={feedback} />}
+            <Checklist challenge={challenge} feedback={feedback} />
           </CameraFeed>
         </View>
       </View>

@@ -20,7 +20,7 @@ interface ConditionProps {
   isMet: boolean;
 }
 
-const HAND_LABELS = { 1: ['V-sign'], 2: ['First V', 'Second V'] };
+const HAND_LABELS = { 1: ['V-sign'], 2: ['1st V', '2nd V'] };
 
 /** One chip for each condition of the challenge, along the top of the picture. */
 export function Checklist({ challenge, feedback }: ChecklistProps): ReactElement {

@@ -66,7 +66,7 @@ export function ProgressRing({ size, holdStartedAtMs, isLoading }: ProgressRingP
       {isLoading ? (
         <ActivityIndicator color={colors.text} />
       ) : (
-        <Image alt="" source={pawVSign} contentFit="contain" style={styles.paw} />
+        <Image source={pawVSign} contentFit="contain" style={styles.paw} />
       )}
     </View>
   );

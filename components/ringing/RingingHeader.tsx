@@ -18,12 +18,21 @@ interface RingingHeaderProps {
 }
 
 const AVATAR_SIZE = { regular: 84, smallPhone: 60 };
+const SEPARATOR = ' · ';
+
+function getDetailText({ isTest, labels }: Ringing, dateText: string): string {
+  if (isTest) return 'No photo';
+  // The labels of overlapping alarms need the room.
+  return labels.length > 1 ? '' : dateText;
+}
 
 export function RingingHeader({ ringing }: RingingHeaderProps): ReactElement {
   const isSmallPhone = useIsSmallPhone();
   const alarmId = useAppStore((state) => state.recentSessions.find(({ id }) => id === ringing.id)?.alarmId);
   const uses24HourClock = useAppStore((state) => state.formats.uses24HourClock);
   const dateText = useAppStore((state) => format(state.now, 'EEEE d MMMM'));
+  const labelText = ringing.labels.join(SEPARATOR);
+  const detailText = getDetailText(ringing, dateText);
 
   return (
     <View style={styles.header}>
@@ -37,12 +46,11 @@ export function RingingHeader({ ringing }: RingingHeaderProps): ReactElement {
           <TimeText time={ringing.time} variant={isSmallPhone ? 'cardTime' : 'displayTime'} />
         </View>
         <AppText color="textSecondary">
-          {ringing.labels.map((label) => (
-            <AppText key={label} variant="bodyBold" color="textSecondary">
-              {`${label} · `}
-            </AppText>
-          ))}
-          {ringing.isTest ? 'No photo is kept' : dateText}
+          <AppText variant="bodyBold" color="textSecondary">
+            {labelText}
+          </AppText>
+          {labelText !== '' && detailText !== '' && SEPARATOR}
+          {detailText}
         </AppText>
       </View>
     </View>

@@ -34,7 +34,7 @@ export function ScenePicker({ selectedId, onSelect }: ScenePickerProps): ReactEl
             onPress={() => onSelect(sceneId)}
             style={[styles.choice, sceneId === selectedId && styles.selectedChoice]}
           >
-            <Image alt="" source={drawScene(sceneId)} style={styles.thumbnail} />
+            <Image accessibilityLabel="" source={drawScene(sceneId)} style={styles.thumbnail} />
             <Text style={styles.label}>{SCENES[sceneId].label}</Text>
           </Touchable>
         ))}

@@ -19,7 +19,7 @@ export function createFakeCameraPreview(camera: FakeCamera): CameraPreview {
 
     return (
       <View style={styles.fill}>
-        <Image alt="" source={drawScene(sceneId)} style={styles.fill} />
+        <Image accessibilityLabel="" source={drawScene(sceneId)} style={styles.fill} />
         {children}
         <ScenePicker selectedId={sceneId} onSelect={(selectedId) => camera.showScene(selectedId)} />
       </View>

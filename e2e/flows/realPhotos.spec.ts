@@ -99,7 +99,7 @@ test('acceptance 9: a two-hand alarm keeps ringing until both hands show a V-sig
   await showPhoto(page, findGesturePhotos(OWNER_ONE_V)[0]);
 
   await ringAlarm(page);
-  await expect(page.getByLabel('First V: seen')).toBeVisible();
+  await expect(page.getByLabel('1st V: seen')).toBeVisible();
   await page.waitForTimeout(REJECTION_DURATION_MS);
   expect(await isAlarmSounding(page)).toBe(true);
 

@@ -93,7 +93,17 @@ describe('when stopped during a capture', () => {
 });
 
 describe('camera faults', () => {
-  it('reports a rejected capture once', async () => {
+  it('continues after one rejected capture', async () => {
+    jest.spyOn(camera, 'captureFrame').mockRejectedValueOnce(new Error('CameraNotReadyException'));
+    const { onFrame, onFault } = startLoop();
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(onFrame).toHaveBeenCalled();
+    expect(onFault).not.toHaveBeenCalled();
+  });
+
+  it('reports consecutive rejected captures once', async () => {
     camera.fault = 'captureFails';
     const { onFault } = startLoop();
 
