@@ -34,7 +34,7 @@ export function LicensesScreen({ navigation }: RootScreenProps<'Licenses'>): Rea
           <Notice
             icon="heart"
             title="Thank you"
-            message="Pandawn is built on work that others share freely."
+            message="Pandawn is built on the work of many people who share it freely."
           />
         }
         renderSectionHeader={({ section }) => (

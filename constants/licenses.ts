@@ -14,6 +14,5 @@ export interface LicenseSection {
 
 /** Loads the file that scripts/licenses writes at install. */
 export function loadLicenseSections(): LicenseSection[] {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would evaluate the file at launch.
   return require('@/assets/licenses.json') as LicenseSection[];
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Product } from '@/domain/membership/products';
 
+import { useAppStore } from './useAppStore';
 import { useServices } from './useServices';
 
 interface ProductsRequest {
@@ -12,17 +13,19 @@ interface ProductsRequest {
   retryRequest: () => void;
 }
 
-/** Requests the products and their prices from Billing on mount. */
+/** Requests the prices on mount. It also refreshes the entitlement, which decides what is offered. */
 export function useProducts(): ProductsRequest {
   const { billing } = useServices();
+  const refreshEntitlement = useAppStore((state) => state.refreshEntitlement);
   const [products, setProducts] = useState<Product[] | null>(null);
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
+    void refreshEntitlement();
     void billing
       .getProducts()
       .then((result) => setProducts(result.status === 'success' ? result.products : []));
-  }, [billing, retryCount]);
+  }, [billing, refreshEntitlement, retryCount]);
 
   function retryRequest(): void {
     setProducts(null);

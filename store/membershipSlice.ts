@@ -5,6 +5,7 @@ import {
   type Membership,
 } from '@/domain/membership/entitlement';
 import { type FeatureAccess, getFeatureAccess } from '@/domain/membership/featureAccess';
+import { getPlanStatus } from '@/domain/membership/planStatus';
 import { listOfferedProductIds, type ProductId } from '@/domain/membership/products';
 import type { PurchaseResult } from '@/services/Billing';
 
@@ -26,6 +27,8 @@ export type TransactionOutcome = PurchaseResult['status'] | 'nothingToRestore' |
 export interface MembershipSlice {
   entitlement: Entitlement;
   pendingTransaction: TransactionKind | null;
+  /** The cached plan has expired, but Billing may be about to report a renewal, so no alarm is downgraded yet. */
+  isRenewalCheckPending: boolean;
   /** Reads the cached entitlement. */
   loadEntitlement: () => Promise<void>;
   /** Asks Billing for the entitlement. It can take seconds, so nothing that the user sees awaits it. */
@@ -84,10 +87,15 @@ export function createMembershipSlice({ get, set, repository, services }: SliceC
   return {
     entitlement: { ...FREE_MEMBERSHIP, lastChecked: null },
     pendingTransaction: null,
+    isRenewalCheckPending: false,
 
     loadEntitlement: async () => {
       const { records } = await repository.readRecords(ENTITLEMENT_COLLECTION);
-      if (records.length > 0 && !hasBillingResponded) set({ entitlement: records[0] });
+      const entitlement = records.at(0);
+      if (!entitlement || hasBillingResponded) return;
+
+      const isRenewalCheckPending = getPlanStatus(entitlement, clock.getNow()).state === 'expired';
+      set({ entitlement, isRenewalCheckPending });
     },
 
     refreshEntitlement: async () => {
@@ -97,6 +105,10 @@ export function createMembershipSlice({ get, set, repository, services }: SliceC
       const result = await billing.getEntitlement();
       if (result.status === 'success' && requestRevision === revision) {
         await applyMembership(result.membership, requestedAt);
+      }
+      if (get().isRenewalCheckPending) {
+        set({ isRenewalCheckPending: false });
+        await get().reconcileAlarms();
       }
     },
 

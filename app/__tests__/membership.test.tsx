@@ -131,7 +131,7 @@ describe('a transaction', () => {
 
     await pressControl(/^Buy/);
 
-    expect(screen.getByRole('button', { name: 'Waiting for the store…' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Buying…' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeDisabled();
   });
 

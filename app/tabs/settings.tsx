@@ -6,9 +6,9 @@ import { MembershipCard } from '@/components/settings/MembershipCard';
 import { PhotoSection } from '@/components/settings/PhotoSection';
 import { RingingSection } from '@/components/settings/RingingSection';
 import { AppText } from '@/components/ui/AppText';
-import { PandaAvatar } from '@/components/ui/PandaAvatar';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { Scene } from '@/components/ui/Scene';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/constants/layout';
@@ -49,7 +49,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
         </RowGroup>
       </Section>
       <View style={styles.version}>
-        <PandaAvatar avatarId={1} size={56} />
+        <Scene name="sleeping" height={88} />
         <AppText variant="detail" color="textSecondary">
           Pandawn {version}
         </AppText>

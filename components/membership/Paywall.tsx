@@ -27,7 +27,7 @@ interface PaywallProps {
   onClose: () => void;
 }
 
-const PENDING_LABELS = { purchase: 'Waiting for the store…', restore: 'Restoring…' };
+const PENDING_LABELS = { purchase: 'Buying…', restore: 'Restoring…' };
 
 export function Paywall({ feature, onBuy, onRestore, onClose }: PaywallProps): ReactElement {
   const { tier } = useAppStore(selectFeatureAccess);

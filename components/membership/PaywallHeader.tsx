@@ -14,7 +14,7 @@ interface PaywallHeaderProps {
 }
 
 /** What the rest of the paywall needs to fit without scrolling, at the default text size. */
-const RESERVED_HEIGHT = 636;
+const RESERVED_HEIGHT = 644;
 const MIN_SCENE_HEIGHT = 90;
 const MAX_SCENE_HEIGHT = 200;
 

@@ -29,7 +29,9 @@ export function TierComparison({ highlightedFeature }: TierComparisonProps): Rea
       <View aria-hidden style={[styles.cells, styles.header]}>
         {TIERS.map((tier) => (
           <View key={tier} style={styles.cell}>
-            <AppText variant="caption">{TIER_NAMES[tier]}</AppText>
+            <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+              {TIER_NAMES[tier]}
+            </AppText>
           </View>
         ))}
       </View>

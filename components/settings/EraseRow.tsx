@@ -31,7 +31,7 @@ export function EraseRow(): ReactElement {
       {phase === 'confirming' && (
         <ConfirmDialog
           title="Erase your face and photos?"
-          message="Every wake-up photo and your streak go for good, and anyone's V-sign will work until you enrol again. Your alarms and plan stay."
+          message="They go for good, along with your streak. Anyone can stop your alarm until you enrol again."
           confirmLabel="Erase them"
           cancelLabel="Keep them"
           onConfirm={() => void eraseFaceAndPhotos()}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LicenseEntry } from '@/constants/licenses';
 import { CORNERS, SPACING } from '@/constants/layout';
+import type { LicenseEntry } from '@/constants/licenses';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

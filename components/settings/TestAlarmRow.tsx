@@ -8,13 +8,13 @@ import { Row } from '../ui/Row';
 
 const CONFIRMATION_TEXT = {
   title: 'Ring a test alarm?',
-  message: `It rings in ${TEST_ALARM_DELAY_SECONDS} seconds, and only your V-sign stops it. No photo is kept.`,
+  message: `It rings in ${TEST_ALARM_DELAY_SECONDS} seconds.\nOnly your V-sign stops it, and no photo is kept.`,
   confirmLabel: 'Ring it',
 };
 
 const CAMERA_REQUIRED_TEXT = {
   title: 'Allow the camera first',
-  message: "Without it, you couldn't stop the test alarm.",
+  message: 'The test alarm stops only when the camera sees your V-sign.',
   confirmLabel: 'Allow the camera',
 };
 

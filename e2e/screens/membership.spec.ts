@@ -98,7 +98,7 @@ test('membership: purchase pending', async ({ page }) => {
 
   await pressControl(page, /^Buy/);
 
-  await expect(page.getByText('Waiting for the store…')).toBeVisible();
+  await expect(page.getByText('Buying…')).toBeVisible();
   await inspectScreen(page, 'membership-purchase-pending');
 });
 

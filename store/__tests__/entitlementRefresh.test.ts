@@ -68,6 +68,32 @@ test('a response requested before a purchase does not undo it', async () => {
   expect(getState().entitlement.tier).toBe('vip');
 });
 
+describe('a launch long after the cached annual plan expired', () => {
+  function createLapsedDevice() {
+    const device = createDevice('2028-03-01T06:00');
+    seedOfflineEntitlement(device, buildEntitlement('annualVip'));
+    seedAlarms(device, buildAlarms(4));
+    return device;
+  }
+
+  it('disables no alarm if the store then reports a renewal', async () => {
+    const device = createLapsedDevice();
+    device.billing.membership = createMembership('annualVip', new Date('2028-01-01T12:00'));
+    device.billing.outcome = 'slow';
+    const { getState } = await launchStore(device);
+
+    await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
+
+    expect(getState().alarms.map(({ enabled }) => enabled)).toEqual([true, true, true, true]);
+  });
+
+  it('disables the alarms beyond the free limit if the store is unreachable', async () => {
+    const { getState } = await launchStore(createLapsedDevice());
+
+    expect(getState().alarms.map(({ enabled }) => enabled)).toEqual([true, true, true, false]);
+  });
+});
+
 describe('an annual plan that expires at 06:00 and has not renewed', () => {
   function createSubscribedDevice(now: string) {
     const device = createDevice(now);

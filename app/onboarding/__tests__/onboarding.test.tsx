@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { Settings } from '@/store/settingsSlice';
+import { simulateAndroidBack } from '@/test/androidBack';
 import { completeEnrolment } from '@/test/camera';
 import { createDevice } from '@/test/device';
 import { seedOnboarding } from '@/test/onboarding';
 import { changeDevice, pressControl, renderApp, restartApp } from '@/test/renderApp';
-import type { Settings } from '@/store/settingsSlice';
-import { simulateAndroidBack } from '@/test/androidBack';
 
 function createOnboardingDevice(step: Settings['onboardingStep']) {
   const device = createDevice();
