@@ -24,12 +24,15 @@ export function createPermissionsSlice({ get, set, services }: SliceContext): Pe
 
     requestPermission: async (kind) => {
       const status = get().permissions[kind];
-      if (hasSystemPrompt(kind) && (status === 'undetermined' || status === 'denied')) {
-        await services.permissions.requestPermission(kind);
-        await get().refreshApp();
-      } else {
-        await services.permissions.openSettings(kind);
+      const canPrompt = hasSystemPrompt(kind) && (status === 'undetermined' || status === 'denied');
+      try {
+        await (canPrompt
+          ? services.permissions.requestPermission(kind)
+          : services.permissions.openSettings(kind));
+      } catch {
+        get().showToast('error', "That didn't work. You can allow it in your phone's Settings.");
       }
+      await get().refreshApp();
     },
   };
 }

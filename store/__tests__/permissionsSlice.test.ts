@@ -22,3 +22,14 @@ test.each([
 
   expect(device.permissions.openedSettings).toEqual([kind]);
 });
+
+test('tells the user when the system prompt fails', async () => {
+  const device = createDevice();
+  device.permissions.statuses.alarms = 'undetermined';
+  jest.spyOn(device.permissions, 'requestPermission').mockRejectedValue(new Error('Prompt unavailable'));
+  const { getState } = await launchStore(device);
+
+  await getState().requestPermission('alarms');
+
+  expect(getState().toast).toEqual({ kind: 'error', message: expect.stringContaining('Settings') });
+});
