@@ -6,6 +6,8 @@ import { backupExclusion } from '@/modules/backup-exclusion/BackupExclusion';
 import type { PhotoFiles } from '../PhotoFiles';
 
 const photoDirectory = new Directory(Paths.document, 'photos');
+/** Where expo-image-manipulator writes a photo. A crash before the import leaves it there. */
+const exportDirectory = new Directory(Paths.cache, 'ImageManipulator');
 
 function listNames(directory: Directory): string[] {
   return directory.exists ? directory.list().map((entry) => entry.name) : [];
@@ -37,6 +39,8 @@ export const devicePhotoFiles: PhotoFiles = {
   },
 
   deleteAllFiles: async () => {
-    if (photoDirectory.exists) photoDirectory.delete();
+    for (const directory of [exportDirectory, photoDirectory]) {
+      if (directory.exists) directory.delete();
+    }
   },
 };
