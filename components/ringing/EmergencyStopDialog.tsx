@@ -45,7 +45,7 @@ export function EmergencyStopDialog({ onConfirm, onDismiss }: EmergencyStopDialo
         aria-label="Type the sentence"
         placeholder="Type the sentence"
         placeholderTextColor={colors.textSecondary}
-        value={typedText}
+        // Uncontrolled, so that typing never waits for the JavaScript thread, which is analyzing frames.
         onChangeText={setTypedText}
         onSubmitEditing={submitSentence}
         multiline
