@@ -1,5 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard, type ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { DeleteAlarmDialog } from '@/components/alarms/DeleteAlarmDialog';
 import { LabelField } from '@/components/editor/LabelField';
@@ -27,6 +28,7 @@ type FieldName = 'days' | 'label';
 
 export function AlarmEditorScreen({ navigation, route }: RootScreenProps<'AlarmEditor'>): ReactElement {
   const { saveAlarm, deleteAlarm } = useAlarmActions();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const fieldOffsetsRef = useRef<Record<FieldName, number>>({ days: 0, label: 0 });
   const [dialog, setDialog] = useState<DialogName | null>(null);
@@ -48,7 +50,10 @@ export function AlarmEditorScreen({ navigation, route }: RootScreenProps<'AlarmE
 
   /** Moves the field to the top of the screen, where the keyboard cannot cover it. */
   function scrollToField(name: FieldName): void {
-    scrollRef.current?.scrollTo({ y: fieldOffsetsRef.current[name] - SPACING.md });
+    scrollRef.current?.scrollTo({
+      y: fieldOffsetsRef.current[name] - SPACING.md,
+      animated: !isMotionReduced,
+    });
   }
 
   function handleTimeChange(time: ClockTime): void {

@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
   },
   leftEar: { left: 0 },
   rightEar: { right: 0 },
-  rim: { ...getRaisedStyle(LIGHT_COLORS), borderRadius: '50%' },
+  rim: { ...getRaisedStyle(LIGHT_COLORS), borderRadius: '50%', backgroundColor: PAPER },
 });

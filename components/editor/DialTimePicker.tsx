@@ -65,10 +65,9 @@ export function DialTimePicker({ time, uses24HourClock, onChange }: DialTimePick
       />
       <TimeDial
         time={time}
-        unit={activeUnit}
-        uses24HourClock={uses24HourClock}
+        dial={{ unit: activeUnit, uses24HourClock }}
         onChange={onChange}
-        onHourChosen={() => setActiveUnit('minute')}
+        onRelease={() => setActiveUnit('minute')}
       />
     </>
   );

@@ -66,7 +66,7 @@ export function TimeCard({ draft, onPress }: TimeCardProps): ReactElement {
               </AppText>
             </AppText>
           </Card>
-          <Image alt="" source={peekingPanda} style={styles.panda} />
+          <Image accessibilityLabel="" source={peekingPanda} style={styles.panda} />
         </>
       )}
     </Pressable>

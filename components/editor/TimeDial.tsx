@@ -1,105 +1,56 @@
 import { selectionAsync } from 'expo-haptics';
-import { type ReactElement, useRef, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { configureFonts, ThemeProvider } from 'react-native-paper';
-import { TimePicker } from 'react-native-paper-dates';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { LIGHT_COLORS, PAPER } from '@/constants/colors';
-import { LIGHT_THEME } from '@/constants/themes';
-import { FONTS } from '@/constants/typography';
+import { type Dial, DIAL_RADIUS, MINUTES_PER_LABEL, pickDialTime } from '@/domain/clockDial';
 import type { ClockTime } from '@/domain/clockTime';
-import { setDayPeriod, type TimeUnit } from '@/domain/timeEntry';
 
+import { DialFace } from './DialFace';
 import { DialFrame } from './DialFrame';
 
 interface TimeDialProps {
+  dial: Dial;
   time: ClockTime;
-  unit: TimeUnit;
-  uses24HourClock: boolean;
   onChange: (time: ClockTime) => void;
-  /** Called when the finger lifts from an hour. */
-  onHourChosen: () => void;
+  /** Called when the finger lifts. */
+  onRelease: () => void;
 }
 
-// The measures of react-native-paper-dates, in points.
-const DIAL_SIZE = 256;
-const PORTRAIT_SIDE_PADDING = 12;
-/** Midway between the rings of 24-hour numbers. The library's own boundary cuts through the outer numbers. */
-const INNER_RING_RADIUS = 83;
+/** Less than a scroll view needs, so a drag turns the hand and does not scroll the dialog. */
+const DRAG_MIN_DISTANCE = 6;
+const TAP_MAX_DURATION_MS = 5_000;
 
-/** A green hand on a white face, in both themes. */
-const DIAL_THEME = {
-  ...LIGHT_THEME,
-  colors: { ...LIGHT_THEME.colors, primary: LIGHT_COLORS.successFill, surfaceVariant: PAPER },
-  fonts: configureFonts({
-    config: { fontFamily: FONTS.handwritten, fontWeight: 'normal', letterSpacing: 0 },
-  }),
-};
+/** A tap picks the nearest number, and a drag picks any minute. It is hidden from screen readers. */
+export function TimeDial({ dial, time, onChange, onRelease }: TimeDialProps): ReactElement {
+  function pickTime(touch: { x: number; y: number }, minuteStep: number): void {
+    const point = { x: touch.x - DIAL_RADIUS, y: touch.y - DIAL_RADIUS };
+    const pickedTime = pickDialTime(dial, time, point, minuteStep);
+    if (pickedTime[dial.unit] === time[dial.unit]) return;
 
-/**
- * The dial of `TimePicker`. The library does not export the dial alone, so this crops away its fields, which
- * have no accessible names and misread typed hours. Ours replace them.
- */
-export function TimeDial({
-  time,
-  unit,
-  uses24HourClock,
-  onChange,
-  onHourChosen,
-}: TimeDialProps): ReactElement {
-  const [isPortraitLayout, setIsPortraitLayout] = useState(true);
-  const touchRadiusRef = useRef(0);
-
-  /** Returns false, so the dial still receives the touch. */
-  function recordTouchRadius({ nativeEvent }: GestureResponderEvent): boolean {
-    const center = DIAL_SIZE / 2;
-    touchRadiusRef.current = Math.hypot(nativeEvent.locationX - center, nativeEvent.locationY - center);
-    return false;
-  }
-
-  function handleChange(picked: { hours: number; minutes: number; focused?: string }): void {
     void selectionAsync();
-    if (unit === 'minute') return onChange({ ...time, minute: picked.minutes });
-
-    const isAfterNoon = uses24HourClock ? touchRadiusRef.current < INNER_RING_RADIUS : time.hour >= 12;
-    onChange(setDayPeriod({ ...time, hour: picked.hours }, isAfterNoon ? 'PM' : 'AM'));
-    if (picked.focused === 'minutes') onHourChosen();
+    onChange(pickedTime);
   }
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(DRAG_MIN_DISTANCE)
+    .onStart((touch) => pickTime(touch, 1))
+    .onUpdate((touch) => pickTime(touch, 1))
+    .onEnd(() => onRelease());
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDuration(TAP_MAX_DURATION_MS)
+    .onStart((touch) => pickTime(touch, MINUTES_PER_LABEL))
+    .onEnd(() => onRelease());
 
   return (
     <DialFrame>
-      <View
-        aria-hidden
-        testID="time-dial"
-        onStartShouldSetResponderCapture={recordTouchRadius}
-        onMoveShouldSetResponderCapture={recordTouchRadius}
-        style={styles.crop}
-      >
-        <View
-          onLayout={({ nativeEvent }) =>
-            setIsPortraitLayout(nativeEvent.layout.height > nativeEvent.layout.width)
-          }
-          style={[styles.picker, isPortraitLayout && styles.portraitPicker]}
-        >
-          <ThemeProvider theme={DIAL_THEME}>
-            <TimePicker
-              inputType="picker"
-              hours={time.hour}
-              minutes={time.minute}
-              focused={unit === 'hour' ? 'hours' : 'minutes'}
-              use24HourClock={uses24HourClock}
-              onChange={handleChange}
-              onFocusInput={() => undefined}
-            />
-          </ThemeProvider>
+      <GestureDetector gesture={Gesture.Race(drag, tap)}>
+        <View aria-hidden testID="time-dial">
+          <DialFace dial={dial} time={time} />
         </View>
-      </View>
+      </GestureDetector>
     </DialFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  crop: { width: DIAL_SIZE, height: DIAL_SIZE, borderRadius: DIAL_SIZE / 2, overflow: 'hidden' },
-  picker: { position: 'absolute', right: 0, bottom: 0 },
-  portraitPicker: { right: -PORTRAIT_SIDE_PADDING },
-});

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   banners: { gap: SPACING.sm },
   toggle: {
     minHeight: MIN_TOUCH_SIZE,
-    marginBottom: -SPACING.md,
+    marginBottom: -SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

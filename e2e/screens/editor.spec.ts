@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { INNER_RING_RADIUS } from '@/domain/clockDial';
 import { buildAlarm, buildAlarms, seedAlarms } from '@/test/alarms';
 import { seedPlan } from '@/test/membership';
 
-import { INNER_RING_RADIUS, openTimePicker, tapDial } from '../support/alarmControls';
+import { openTimePicker, tapDial } from '../support/alarmControls';
 import { test } from '../support/fixtures';
 import { inspectScreen } from '../support/inspectScreen';
 import { openApp, pressControl } from '../support/openApp';

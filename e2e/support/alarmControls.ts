@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { pressControl } from './openApp';
+import { DIAL_RADIUS, OUTER_RING_RADIUS } from '@/domain/clockDial';
 
-const DIAL_CENTER = 128;
-export const OUTER_RING_RADIUS = 102;
-export const INNER_RING_RADIUS = 64;
+import { pressControl } from './openApp';
 
 export async function swipeCardLeft(page: Page, cardName: string | RegExp) {
   const card = await page.getByRole('button', { name: cardName }).boundingBox();
@@ -16,12 +14,14 @@ export async function swipeCardLeft(page: Page, cardName: string | RegExp) {
   await page.mouse.up();
 }
 
-/** Taps the dial in the direction of an hour hand at `clockPosition` o'clock. */
-export async function tapDial(page: Page, clockPosition: number, radius = OUTER_RING_RADIUS) {
+/** `clockPosition` is the direction of an hour hand: 3 points right. */
+export function getDialPosition(clockPosition: number, radius = OUTER_RING_RADIUS) {
   const angle = (clockPosition * Math.PI) / 6;
-  await page.getByTestId('time-dial').click({
-    position: { x: DIAL_CENTER + radius * Math.sin(angle), y: DIAL_CENTER - radius * Math.cos(angle) },
-  });
+  return { x: DIAL_RADIUS + radius * Math.sin(angle), y: DIAL_RADIUS - radius * Math.cos(angle) };
+}
+
+export async function tapDial(page: Page, clockPosition: number, radius?: number) {
+  await page.getByTestId('time-dial').click({ position: getDialPosition(clockPosition, radius) });
 }
 
 export async function openTimePicker(page: Page) {

@@ -49,7 +49,7 @@ export function findDroppedAlertsBanner(state: AppState): Banner | null {
   };
 }
 
-export function findMissedAlarmBanner(state: AppState): Banner | null {
+export function findMissedAlarmBanner(state: AppState, actions: BannerActions): Banner | null {
   const sessions = selectMissedSessions(state);
   if (sessions.length === 0) return null;
 
@@ -60,7 +60,8 @@ export function findMissedAlarmBanner(state: AppState): Banner | null {
     kind: 'warning',
     icon: 'bed-outline',
     title: `${formatAlarmCount(sessions.length)} missed`,
-    message: `${alarm} ${formatRelativeDay(toInstant(dueLocal), state.now)}${earlierAlarms}.`,
+    message: `${alarm} ${formatRelativeDay(toInstant(dueLocal), state.now)}${earlierAlarms}. Didn't hear it? Tap to check your settings.`,
+    onPress: () => actions.navigation.navigate('Tabs', { screen: 'Settings' }),
     onDismiss: () => state.acknowledgeAlarmNotice('missed'),
   };
 }
