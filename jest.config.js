@@ -38,9 +38,9 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.ts'],
-      // uuid and the color packages behind react-native-paper-dates resolve to ESM builds.
+      // uuid resolves to an ESM build.
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(color|uuid|'),
+        pattern.replace('(?!(', '(?!(uuid|'),
       ),
     },
   ],
