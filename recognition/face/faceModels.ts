@@ -38,6 +38,7 @@ const EMBEDDING_INPUT: InputFormat = {
   divisor: 256,
   border: 'black',
   meteringScale: 0.5,
+  denoiseSigma: 0.9,
 };
 
 export interface FaceModels {

@@ -10,7 +10,7 @@ const DETECTOR_CONFIG: DetectorConfig = {
     divisor: 255,
     border: 'black',
     meteringScale: 1,
-    denoiseBelowBrightness: 65,
+    denoiseSigma: 5,
   },
   anchorGrids: [
     { cellsPerAxis: 24, anchorsPerCell: 2 },

@@ -76,23 +76,26 @@ export function sampleRegion(
   }
 }
 
-function averageNeighbors(source: Float32Array, destination: Float32Array, stride: number): void {
+function blurAlongAxis(source: Float32Array, destination: Float32Array, stride: number, sigma: number): void {
+  const [nearWeight, farWeight] = [1, 2].map((distance) => Math.exp(-0.5 * (distance / sigma) ** 2));
+  const weightSum = 1 + 2 * nearWeight + 2 * farWeight;
   const margin = 2 * stride;
   const end = source.length - margin;
   destination.set(source);
   for (let index = margin; index < end; index++) {
-    const innerSum = source[index - stride] + source[index] + source[index + stride];
-    destination[index] = (source[index - margin] + innerSum + source[index + margin]) / 5;
+    const nearSum = source[index - stride] + source[index + stride];
+    const farSum = source[index - margin] + source[index + margin];
+    destination[index] = (source[index] + nearWeight * nearSum + farWeight * farSum) / weightSum;
   }
 }
 
 /**
- * Applies a 5×5 box blur in place, overwriting `scratch`, an array of the same length. The two outermost
- * columns wrap around, which the detectors tolerate.
+ * Applies a Gaussian blur, truncated to 5×5 pixels, in place. It overwrites `scratch`, an array of the same
+ * length. The two outermost columns wrap around, which the models tolerate.
  */
-export function blurTensor(tensor: Float32Array, size: number, scratch: Float32Array): void {
-  averageNeighbors(tensor, scratch, CHANNEL_COUNT);
-  averageNeighbors(scratch, tensor, CHANNEL_COUNT * size);
+export function blurTensor(tensor: Float32Array, size: number, sigma: number, scratch: Float32Array): void {
+  blurAlongAxis(tensor, scratch, CHANNEL_COUNT, sigma);
+  blurAlongAxis(scratch, tensor, CHANNEL_COUNT * size, sigma);
 }
 
 /** Swaps left and right in place. */

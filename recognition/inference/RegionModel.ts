@@ -4,11 +4,13 @@ import { type Region, scaleRegion } from '../image/geometry';
 import type { RgbaImage } from '../image/RgbaImage';
 import { blurTensor, CHANNEL_COUNT, mirrorTensor, sampleRegion, type TensorFormat } from '../image/tensor';
 
+const DENOISE_BELOW_BRIGHTNESS = 65;
+
 export interface InputFormat extends TensorFormat {
   /** The central fraction of the region's side on which exposure is measured. */
   meteringScale: number;
-  /** Input darker than this mean channel value is blurred to suppress sensor noise. Default: never. */
-  denoiseBelowBrightness?: number;
+  /** The blur, in input pixels, that suppresses sensor noise in a dark region. Default: none. */
+  denoiseSigma?: number;
 }
 
 /** Runs a model on a region of an image, reusing its input buffers. Calls must not overlap. */
@@ -35,12 +37,12 @@ export class RegionModel {
   }
 
   private fillInput(image: RgbaImage, region: Region): void {
-    const { size, meteringScale, denoiseBelowBrightness = 0 } = this.format;
+    const { size, meteringScale, denoiseSigma } = this.format;
     const { brightness, gain } = measureExposure(image, scaleRegion(region, meteringScale));
     sampleRegion(image, region, gain, this.format, this.input);
-    if (brightness < denoiseBelowBrightness) {
+    if (denoiseSigma && brightness < DENOISE_BELOW_BRIGHTNESS) {
       this.blurScratch ??= new Float32Array(this.input.length);
-      blurTensor(this.input, size, this.blurScratch);
+      blurTensor(this.input, size, denoiseSigma, this.blurScratch);
     }
   }
 }

@@ -16,7 +16,7 @@ const USAGE = `Usage:
 async function checkTargets(models: PipelineModels, directory: string): Promise<AccuracyReport> {
   const report = {
     faces: await evaluateFaces(models.face, join(directory, 'faces')),
-    gestures: await evaluateGestures(models, join(directory, 'gestures')),
+    gestures: await evaluateGestures(models, join(directory, 'gestures'), 'vSigns'),
   };
   const missedTargets = findMissedTargets(report);
   if (missedTargets.length > 0) throw new Error(missedTargets.join('\n'));

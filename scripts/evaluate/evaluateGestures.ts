@@ -65,8 +65,15 @@ async function evaluateCondition(
   };
 }
 
-/** Judges each photo as a single untracked frame, and prints a table per condition. */
-export async function evaluateGestures(models: PipelineModels, directory: string): Promise<GestureReport> {
+/**
+ * Judges each photo as a single untracked frame, and prints a table per condition. `degradedPhotos: 'vSigns'`
+ * halves the run time by leaving the degraded conditions without a false accept rate.
+ */
+export async function evaluateGestures(
+  models: PipelineModels,
+  directory: string,
+  degradedPhotos: 'all' | 'vSigns' = 'all',
+): Promise<GestureReport> {
   const rows = readManifest(directory, ['expected_v']);
   const invalidRow = rows.find((row) => !EXPECTED_V_VALUES.includes(row.expected_v));
   if (invalidRow) {
@@ -74,10 +81,13 @@ export async function evaluateGestures(models: PipelineModels, directory: string
       `expected_v of ${invalidRow.file} must be one of ${EXPECTED_V_VALUES.join(', ')}; received "${invalidRow.expected_v}"`,
     );
   }
+  const degradedRows = rows.filter((row) => degradedPhotos === 'all' || row.expected_v === 'yes');
   return {
     ...(await evaluateCondition(models, rows, 'Original', (image) => image)),
-    rolled: await evaluateCondition(models, rows, 'Rolled', rollImage),
-    dark: await evaluateCondition(models, rows, 'Dark', (image) => darkenToMean(image, DARK_MEAN_BRIGHTNESS)),
-    blurred: await evaluateCondition(models, rows, 'Blurred', blurImage),
+    rolled: await evaluateCondition(models, degradedRows, 'Rolled', rollImage),
+    dark: await evaluateCondition(models, degradedRows, 'Dark', (image) =>
+      darkenToMean(image, DARK_MEAN_BRIGHTNESS),
+    ),
+    blurred: await evaluateCondition(models, degradedRows, 'Blurred', blurImage),
   };
 }

@@ -73,12 +73,12 @@ describe('sampleRegion', () => {
   });
 });
 
-test('blurTensor spreads a value evenly over 5×5 pixels of its own channel', () => {
+test('a wide blur spreads a value evenly over 5×5 pixels of its own channel', () => {
   const size = 9;
   const tensor = new Float32Array(size * size * 3);
   tensor[(4 * size + 4) * 3] = 50;
 
-  blurTensor(tensor, size, new Float32Array(tensor.length).fill(99));
+  blurTensor(tensor, size, 100, new Float32Array(tensor.length).fill(99));
 
   expect(getRedValues(tensor).filter(Boolean)).toEqual(Array(25).fill(2));
 });
