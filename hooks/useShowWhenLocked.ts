@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { attemptTwice } from '@/store/alarms/attemptTwice';
+import { runNativeCall } from '@/store/retry';
 
 import { useAppStore } from './useAppStore';
 import { useServices } from './useServices';
@@ -15,6 +15,6 @@ export function useShowWhenLocked(): void {
   const isForeground = useAppStore((state) => state.isForeground);
 
   useEffect(() => {
-    if (ringingId && isForeground) void attemptTwice(() => lockScreen.setShowWhenLocked(true));
+    if (ringingId && isForeground) void runNativeCall(() => lockScreen.setShowWhenLocked(true));
   }, [isForeground, lockScreen, ringingId]);
 }

@@ -18,6 +18,7 @@ export type PermissionStatus = 'granted' | 'undetermined' | 'denied' | 'blocked'
 export type PermissionStatuses = Record<PermissionKind, PermissionStatus>;
 
 export interface Permissions {
+  /** Always resolves. */
   getStatuses(): Promise<PermissionStatuses>;
   /** Shows the system prompt and resolves when the user has answered. */
   requestPermission(kind: PromptedPermission): Promise<void>;

@@ -2,6 +2,7 @@ import type { FrameObservation, SearchTarget } from '@/recognition/FrameObservat
 
 import type { CameraFrame, FrameSource } from './Camera';
 import type { Recognizer } from './Recognizer';
+import { waitForDelay, waitForResult } from './timeouts';
 
 export const CAPTURE_TIMEOUT_MS = 5000;
 export const CAPTURE_RETRY_DELAY_MS = 400;
@@ -29,18 +30,6 @@ interface CaptureLoopOptions {
   onFault: (fault: CaptureFault) => void;
 }
 
-function waitForDelay(delayMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, delayMs));
-}
-
-/** Resolves to the value of `promise`, or to null if it rejects or is still pending after `timeoutMs`. */
-function resolveWithin<T>(promise: Promise<T>, timeoutMs: number): Promise<T | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), timeoutMs);
-    void promise.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
-  });
-}
-
 /** A camera can reject one capture while it starts or reconfigures, which is not yet a fault. */
 async function captureWithRetry(source: FrameSource, signal: AbortSignal): Promise<CameraFrame | null> {
   try {
@@ -53,7 +42,7 @@ async function captureWithRetry(source: FrameSource, signal: AbortSignal): Promi
 
 async function captureWithTimeout(source: FrameSource, signal: AbortSignal): Promise<CameraFrame | null> {
   const capture = captureWithRetry(source, signal);
-  const frame = await resolveWithin(capture, CAPTURE_TIMEOUT_MS);
+  const frame = await waitForResult(capture, CAPTURE_TIMEOUT_MS);
   if (!frame) void capture.then((lateFrame) => lateFrame?.release());
   return frame;
 }
@@ -62,7 +51,7 @@ async function captureWithTimeout(source: FrameSource, signal: AbortSignal): Pro
 async function processFrames(options: CaptureLoopOptions): Promise<CaptureFault | null> {
   const { source, recognizer, signal, getTarget, onFrame } = options;
   const trackerRequest = recognizer.loadModels().then(() => recognizer.createTracker());
-  const tracker = await resolveWithin(trackerRequest, MODEL_TIMEOUT_MS);
+  const tracker = await waitForResult(trackerRequest, MODEL_TIMEOUT_MS);
   if (!tracker) return 'modelFailed';
 
   while (!signal.aborted) {
@@ -72,7 +61,7 @@ async function processFrames(options: CaptureLoopOptions): Promise<CaptureFault 
     const capturedAtMs = performance.now();
     try {
       if (signal.aborted) break;
-      const observation = await resolveWithin(
+      const observation = await waitForResult(
         tracker.analyzeFrame(frame.image, getTarget()),
         MODEL_TIMEOUT_MS,
       );

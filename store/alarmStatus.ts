@@ -1,5 +1,6 @@
 import { ALARMS_COLLECTION } from './alarms/collections';
 import type { AppState } from './AppState';
+import { selectIsCollectionReadable } from './storageSlice';
 
 /** False if the app may use neither the system alarm facility nor notifications. */
 export function selectCanRing({ settings, permissions }: AppState): boolean {
@@ -7,6 +8,6 @@ export function selectCanRing({ settings, permissions }: AppState): boolean {
 }
 
 /** False if storage may hold alarms that are missing from `alarms`. */
-export function selectAreAlarmsReadable({ unreadableCollections }: AppState): boolean {
-  return !unreadableCollections.some(({ collection }) => collection.key === ALARMS_COLLECTION.key);
+export function selectAreAlarmsReadable(state: AppState): boolean {
+  return selectIsCollectionReadable(state, ALARMS_COLLECTION);
 }

@@ -1,6 +1,10 @@
 import type { DeviceFormats } from '@/services/Localization';
+import { waitForDelay } from '@/services/timeouts';
 
 import type { SliceContext } from './SliceContext';
+
+/** How long the first screen waits for the refresh, which then continues behind it. */
+const LAUNCH_REFRESH_TIMEOUT_MS = 2000;
 
 export interface LifecycleSlice {
   /** True once stored data is loaded and reconciled, so the first screen shown is the right one. */
@@ -9,7 +13,7 @@ export interface LifecycleSlice {
   /** For display. It advances once a minute and on foreground; actions read `services.clock`. */
   now: Date;
   formats: DeviceFormats;
-  /** Loads the app and keeps it in step with the device. Returns the function that unsubscribes. */
+  /** Subscribes to the device, and loads once in the foreground. Returns the function that unsubscribes. */
   startApp: () => () => void;
   /** Reads all stored data, then refreshes. */
   loadApp: () => Promise<void>;
@@ -22,10 +26,11 @@ export function createLifecycleSlice({ get, set, services }: SliceContext): Life
 
   function handleLifecycleChange(): void {
     set({ isForeground: lifecycle.isForeground() });
+    // A stop intent launches the app in the background, where it cannot tell which screen comes first.
     if (!get().isForeground) return;
 
-    const shouldRetryReads = get().unreadableCollections.length > 0;
-    void (shouldRetryReads ? get().loadApp() : get().refreshApp());
+    const shouldLoad = !get().isLoaded || get().unreadableCollections.length > 0;
+    void (shouldLoad ? get().loadApp() : get().refreshApp());
   }
 
   function handleMinuteChange(): void {
@@ -44,7 +49,7 @@ export function createLifecycleSlice({ get, set, services }: SliceContext): Life
         clock.subscribeToMinutes(handleMinuteChange),
         get().watchAlarms(),
       ];
-      void get().loadApp();
+      handleLifecycleChange();
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
 
@@ -57,8 +62,11 @@ export function createLifecycleSlice({ get, set, services }: SliceContext): Life
       ]);
       // Loading the alarms enables reconciliation, which must never see an unloaded entitlement.
       await get().loadAlarms();
-      await get().refreshApp();
-      set({ isLoaded: true });
+      try {
+        await Promise.race([get().refreshApp(), waitForDelay(LAUNCH_REFRESH_TIMEOUT_MS)]);
+      } finally {
+        set({ isLoaded: true });
+      }
     },
 
     refreshApp: async () => {
@@ -67,10 +75,10 @@ export function createLifecycleSlice({ get, set, services }: SliceContext): Life
         formats: localization.getFormats(),
         isForeground: lifecycle.isForeground(),
       });
+      // Not awaited, because Billing can take seconds. It starts first, so that a downgrade waits for it.
+      void get().refreshEntitlement();
       await get().loadPermissions();
       await get().reconcileAlarms();
-      // Not awaited: the store can take seconds to answer.
-      void get().refreshEntitlement();
     },
   };
 }

@@ -56,17 +56,22 @@ export function createMembershipSlice({ get, set, repository, services }: SliceC
     return getFeatureAccess(get().entitlement, clock.getNow());
   }
 
+  function hasPlanExpired(entitlement: Entitlement): boolean {
+    return getPlanStatus(entitlement, clock.getNow()).state === 'expired';
+  }
+
   /** `lastChecked` is `requestedAt`, because a request sent before an expiry cannot confirm that expiry. */
   async function applyMembership(membership: Membership, requestedAt: Date): Promise<void> {
     const previousAccess = getCurrentAccess();
+    const wasRenewalCheckPending = get().isRenewalCheckPending;
     const entitlement = { ...membership, lastChecked: requestedAt.toISOString() };
     revision += 1;
     hasBillingResponded = true;
-    set({ entitlement });
+    set({ entitlement, isRenewalCheckPending: false });
 
     // A failed write loses nothing: the store account keeps the purchase, and each refresh writes again.
     await repository.updateRecords(ENTITLEMENT_COLLECTION, () => [entitlement]).catch(() => undefined);
-    if (getCurrentAccess() !== previousAccess) await get().reconcileAlarms();
+    if (wasRenewalCheckPending || getCurrentAccess() !== previousAccess) await get().reconcileAlarms();
   }
 
   async function runTransaction(
@@ -94,19 +99,21 @@ export function createMembershipSlice({ get, set, repository, services }: SliceC
       const entitlement = records.at(0);
       if (!entitlement || hasBillingResponded) return;
 
-      const isRenewalCheckPending = getPlanStatus(entitlement, clock.getNow()).state === 'expired';
-      set({ entitlement, isRenewalCheckPending });
+      set({ entitlement, isRenewalCheckPending: hasPlanExpired(entitlement) });
     },
 
     refreshEntitlement: async () => {
       revision += 1;
       const requestRevision = revision;
       const requestedAt = clock.getNow();
+      set({ isRenewalCheckPending: hasPlanExpired(get().entitlement) });
+
       const result = await billing.getEntitlement();
-      if (result.status === 'success' && requestRevision === revision) {
+      if (requestRevision !== revision) return;
+
+      if (result.status === 'success') {
         await applyMembership(result.membership, requestedAt);
-      }
-      if (get().isRenewalCheckPending) {
+      } else if (get().isRenewalCheckPending) {
         set({ isRenewalCheckPending: false });
         await get().reconcileAlarms();
       }

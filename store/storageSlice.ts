@@ -16,6 +16,10 @@ export interface StorageSlice {
   quarantineInvalidRecords: () => Promise<void>;
 }
 
+export function selectIsCollectionReadable(state: StorageSlice, { key }: Collection<unknown>): boolean {
+  return !state.unreadableCollections.some(({ collection }) => collection.key === key);
+}
+
 export function createStorageSlice({ get, set, repository }: SliceContext): StorageSlice {
   return {
     unreadableCollections: [],

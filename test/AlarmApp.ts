@@ -50,6 +50,11 @@ export class AlarmApp {
     this.store = await launchStore(this.device);
   }
 
+  async launchInBackground() {
+    this.device.lifecycle.enterBackground();
+    this.store = await launchStore(this.device);
+  }
+
   quitApp() {
     this.store.quitApp();
     this.device.lifecycle.enterBackground();

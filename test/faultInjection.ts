@@ -4,7 +4,8 @@ import type { FakeServices } from '@/dev/FakeServices';
  * - `failure`: one call rejects.
  * - `outage`: one call rejects, and so does every later call to the same service during the action.
  * - `restart`: the process dies before one call, so no call from then on takes effect or settles. The
- *   scenario then calls `quitApp` and launches again.
+ *   scenario then calls `quitApp` and launches again. It must not advance the timers, which would time out
+ *   the calls of the terminated process.
  */
 export type FaultKind = 'failure' | 'outage' | 'restart';
 
@@ -18,6 +19,11 @@ interface FaultTarget {
 type RunWithFault = <T>(targets: FaultTarget[], action: () => Promise<T>) => Promise<T | undefined>;
 
 type AsyncMethods = Record<string, (...args: unknown[]) => Promise<unknown>>;
+
+/** Returns a promise that never settles. */
+export function createPendingPromise() {
+  return new Promise<never>(() => undefined);
+}
 
 export function getStorageTarget({ storage }: FakeServices): FaultTarget {
   return { service: storage, methodNames: ['getItem', 'setItem', 'removeItem', 'getAllKeys'] };
@@ -89,7 +95,7 @@ class FaultInjector {
       this.callCount += 1;
       if (isFaultyCall) this.fault = { service, methodName };
 
-      if (this.kind === 'restart' && this.fault) return new Promise(() => {});
+      if (this.kind === 'restart' && this.fault) return createPendingPromise();
       const shouldReject = isFaultyCall || (this.kind === 'outage' && this.fault?.service === service);
       return shouldReject
         ? Promise.reject(new Error(`Injected failure of ${methodName}`))

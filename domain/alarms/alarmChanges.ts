@@ -29,7 +29,12 @@ export function upsertAlarm(
   return acceptAlarm(alarms, applyDraft(draft, saved, now));
 }
 
-export function switchAlarm(alarms: Alarm[], alarmId: string, isEnabled: boolean, now: Date): AlarmChange {
+export function updateEnabledState(
+  alarms: Alarm[],
+  alarmId: string,
+  isEnabled: boolean,
+  now: Date,
+): AlarmChange {
   const alarm = alarms.find(({ id }) => id === alarmId);
   if (!alarm || alarm.enabled === isEnabled) return { status: 'accepted', alarms };
   if (alarm.isOverLimit) return { status: 'limitReached' };

@@ -6,6 +6,7 @@ import {
   getSessionId,
   hasSessionEnded,
   includesSession,
+  isSessionOpen,
   type RingSession,
   type SessionKey,
 } from './ringSession';
@@ -28,26 +29,44 @@ interface SessionInput {
   now: Date;
 }
 
-/** A session that has been silent for longer than this, with no re-ring pending, is missed. */
+/** A session with no re-ring pending is missed this long after it was due or was last known to be open. */
 const SILENCE_TIMEOUT_MS = 15 * 60_000;
 
 /** Returns `sessions` in agreement with the clock and the scheduler. It is idempotent. */
 export function reconcileSessions(input: SessionInput): RingSession[] {
-  const sessions = [...input.sessions, ...createNewSessions(input)].filter(
-    (session) => !isVoid(session, input),
-  );
-  const firstActive = sessions.find((session) => isActive(session, input));
+  const knownSessions = [...input.sessions, ...createNewSessions(input)];
+  const validSessions = knownSessions.filter((session) => !isSessionInvalid(session, input));
+  const firstActive = validSessions.find((session) => isSessionActive(session, input));
+  const updatedSessions = validSessions.map((session) => updateSession(session, firstActive, input));
 
-  return sessions
-    .map((session) => {
-      const isDue = new Date(session.firedAt) <= input.now;
-      // Alarms in one minute share a trigger, so the scheduler may know only one of their sessions.
-      const joinsRing = isDue && firstActive && session.firedAt >= firstActive.firedAt;
-      if (isActive(session, input) || (joinsRing && !hasSessionEnded(session)))
-        return keepOpen(session, input);
-      return isDue && input.snapshot ? transitionSession(session, { type: 'timedOut' }) : session;
-    })
-    .filter((session) => !(isTestSession(session) && hasSessionEnded(session)));
+  return endSupersededSessions(updatedSessions).filter(
+    (session) => !(isTestSession(session) && hasSessionEnded(session)),
+  );
+}
+
+function updateSession(
+  session: RingSession,
+  firstActive: RingSession | undefined,
+  input: SessionInput,
+): RingSession {
+  if (isSessionActive(session, input)) return replaySchedulerEvents(session, input);
+  if (hasSessionEnded(session) || new Date(session.firedAt) > input.now) return session;
+
+  // Alarms in one minute share a trigger, so the scheduler may know only one of their sessions.
+  if (firstActive && session.firedAt >= firstActive.firedAt) return replaySchedulerEvents(session, input);
+  return input.snapshot ? transitionSession(session, { type: 'timedOut' }) : session;
+}
+
+/** A session that is still open at its alarm's next occurrence is missed, so one V-sign counts for one day. */
+function endSupersededSessions(sessions: RingSession[]): RingSession[] {
+  const openSessions = sessions.filter(isSessionOpen);
+
+  return sessions.map((session) => {
+    const isSuperseded = openSessions.some(
+      ({ alarmId, dueLocal }) => alarmId === session.alarmId && dueLocal > session.dueLocal,
+    );
+    return isSuperseded ? transitionSession(session, { type: 'timedOut' }) : session;
+  });
 }
 
 function createNewSessions({
@@ -70,26 +89,26 @@ function createNewSessions({
     .flatMap((key) => {
       const alarm = alarmsById.get(key.alarmId);
       if (!alarm) return areAlarmsComplete ? [] : [createSession(key, '', FREE_CHOICES)];
-      return isStale(key, alarm) ? [] : [createSession(key, alarm.label, getEffectiveChoices(alarm, access))];
+      if (isKeyStale(key, alarm)) return [];
+      return [createSession(key, alarm.label, getEffectiveChoices(alarm, access))];
     })
     .sort((first, second) => Date.parse(first.firedAt) - Date.parse(second.firedAt));
 }
 
-/** A stale key comes from a trigger that outlived an edit of its alarm. */
-function isStale({ dueLocal }: SessionKey, alarm: Alarm): boolean {
+/** A stale key comes from a trigger that an edit of its alarm failed to cancel. */
+function isKeyStale({ dueLocal }: SessionKey, alarm: Alarm): boolean {
   const { hour, minute } = getTimePart(dueLocal);
   return !alarm.enabled || hour !== alarm.hour || minute !== alarm.minute;
 }
 
-/** A void session is removed, because its record is known to be wrong. */
-function isVoid(session: RingSession, { snapshot, now }: SessionInput): boolean {
+function isSessionInvalid(session: RingSession, { snapshot, now }: SessionInput): boolean {
   // Missed by a clock that was ahead and has been corrected: the occurrence is still to come.
   if (hasSessionEnded(session)) return canSessionRing(session) && toInstant(session.dueLocal) > now;
   // Ended by the user, but the outcome never reached storage.
   return includesSession(snapshot?.completedSessions ?? [], session);
 }
 
-function isActive(session: RingSession, { snapshot, now }: SessionInput): boolean {
+function isSessionActive(session: RingSession, { snapshot, now }: SessionInput): boolean {
   if (snapshot && canSessionRing(session) && includesSession(snapshot.openSessions, session)) {
     const { isAlerting, hasRepeatingReRing, reRingAt } = snapshot;
     if (isAlerting || hasRepeatingReRing || (reRingAt && !hasTimedOut(reRingAt, now))) return true;
@@ -103,8 +122,8 @@ function hasTimedOut(lastSoundAt: Date | string, now: Date): boolean {
   return differenceInMilliseconds(now, lastSoundAt) > SILENCE_TIMEOUT_MS;
 }
 
-/** Replays what the scheduler reports: the first ring, the lock-screen stops, then a re-ring. */
-function keepOpen(session: RingSession, { snapshot, now }: SessionInput): RingSession {
+/** Returns `session` open, after the first ring, the lock-screen stops and a re-ring, in that order. */
+function replaySchedulerEvents(session: RingSession, { snapshot, now }: SessionInput): RingSession {
   const stopCount = snapshot?.openSessions.find((key) => getSessionId(key) === session.id)?.stopCount ?? 0;
 
   const opened = session.state === 'snoozedBySwipe' ? session : transitionSession(session, { type: 'fired' });

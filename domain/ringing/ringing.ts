@@ -17,7 +17,7 @@ export interface Ringing extends PaidChoices {
 }
 
 /** Returns null if no session is open. `sessions` must be in opening order. */
-export function describeRinging(sessions: readonly RingSession[]): Ringing | null {
+export function mergeOpenSessions(sessions: readonly RingSession[]): Ringing | null {
   const openSessions = sessions.filter(isSessionOpen);
   const first = openSessions.at(0);
   if (!first) return null;

@@ -11,6 +11,7 @@ import type {
   PermissionStatuses,
   PromptedPermission,
 } from '../Permissions';
+import { waitForResult } from '../timeouts';
 
 interface PermissionResponse {
   status: 'granted' | 'undetermined' | 'denied';
@@ -31,6 +32,8 @@ interface PermissionBindings {
   systemAlarm: Pick<SystemAlarmBinding, 'getStatus' | 'requestAuthorization' | 'openSettings'>;
 }
 
+const READ_TIMEOUT_MS = 2000;
+
 const SETTINGS_PAGES: Partial<Record<PermissionKind, SettingsPage>> = {
   alarms: 'exactAlarm',
   fullScreenAlerts: 'fullScreenIntent',
@@ -40,12 +43,12 @@ const SETTINGS_PAGES: Partial<Record<PermissionKind, SettingsPage>> = {
 export class DevicePermissions implements Permissions {
   constructor(private readonly bindings: PermissionBindings) {}
 
-  /** Never rejects. A permission that cannot be read is `undetermined`, and a setting `unsupported`. */
+  /** A permission that cannot be read is `undetermined`, and a setting `unsupported`. */
   async getStatuses(): Promise<PermissionStatuses> {
     const [camera, notifications, system] = await Promise.all([
-      this.bindings.camera.getCameraPermissionsAsync().catch(() => null),
-      this.bindings.notifications.getPermissionsAsync().catch(() => null),
-      this.bindings.systemAlarm.getStatus().catch(() => null),
+      waitForResult(this.bindings.camera.getCameraPermissionsAsync(), READ_TIMEOUT_MS),
+      waitForResult(this.bindings.notifications.getPermissionsAsync(), READ_TIMEOUT_MS),
+      waitForResult(this.bindings.systemAlarm.getStatus(), READ_TIMEOUT_MS),
     ]);
     return {
       camera: toPromptStatus(camera),

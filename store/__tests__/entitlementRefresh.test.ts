@@ -69,29 +69,70 @@ test('a response requested before a purchase does not undo it', async () => {
 });
 
 describe('a launch long after the cached annual plan expired', () => {
-  function createLapsedDevice() {
+  function createExpiredDevice() {
     const device = createDevice('2028-03-01T06:00');
     seedOfflineEntitlement(device, buildEntitlement('annualVip'));
     seedAlarms(device, buildAlarms(4));
     return device;
   }
 
-  it('disables no alarm if the store then reports a renewal', async () => {
-    const device = createLapsedDevice();
+  function createRenewedDevice() {
+    const device = createExpiredDevice();
     device.billing.membership = createMembership('annualVip', new Date('2028-01-01T12:00'));
     device.billing.outcome = 'slow';
-    const { getState } = await launchStore(device);
+    return device;
+  }
+
+  it('disables no alarm if the store then reports a renewal', async () => {
+    const { getState } = await launchStore(createRenewedDevice());
 
     await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
 
     expect(getState().alarms.map(({ enabled }) => enabled)).toEqual([true, true, true, true]);
   });
 
-  it('disables the alarms beyond the free limit if the store is unreachable', async () => {
-    const { getState } = await launchStore(createLapsedDevice());
+  it('disables no alarm if a second refresh overlaps the first', async () => {
+    const device = createRenewedDevice();
+    const { getState } = await launchStore(device);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    device.lifecycle.enterForeground();
+    await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
+
+    expect(getState().alarms.map(({ enabled }) => enabled)).toEqual([true, true, true, true]);
+  });
+
+  it('disables the alarms beyond the free limit if the store confirms the expiry', async () => {
+    const device = createExpiredDevice();
+    device.billing.outcome = 'slow';
+    const { getState } = await launchStore(device);
+
+    await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
 
     expect(getState().alarms.map(({ enabled }) => enabled)).toEqual([true, true, true, false]);
   });
+
+  it('disables the alarms beyond the free limit if the store is unreachable', async () => {
+    const { getState } = await launchStore(createExpiredDevice());
+
+    expect(getState().alarms.map(({ enabled }) => enabled)).toEqual([true, true, true, false]);
+  });
+});
+
+test('a return to the foreground long after a renewal disables no alarm', async () => {
+  const device = createDevice();
+  seedPlan(device, 'annualVip');
+  seedAlarms(device, buildAlarms(4));
+  const { getState } = await launchStore(device);
+  device.lifecycle.enterBackground();
+  device.clock.setTime(new Date('2028-01-20T12:00'));
+  device.billing.membership = createMembership('annualVip', new Date('2028-01-11T06:00'));
+  device.billing.outcome = 'slow';
+
+  device.lifecycle.enterForeground();
+  await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
+
+  expect(getState().alarms.map(({ enabled }) => enabled)).toEqual([true, true, true, true]);
 });
 
 describe('an annual plan that expires at 06:00 and has not renewed', () => {

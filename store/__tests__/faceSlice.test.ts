@@ -22,6 +22,17 @@ describe('loading', () => {
     expect(selectIsFaceEnrolled(getState())).toBe(true);
   });
 
+  it('keeps the face check after one failed read', async () => {
+    const device = createDevice();
+    const { getState } = await launchStore(device);
+    seedFaceProfile(device);
+    jest.spyOn(device.storage, 'getItem').mockRejectedValueOnce(new Error('Injected failure'));
+
+    await getState().loadFaceProfile();
+
+    expect(selectIsFaceEnrolled(getState())).toBe(true);
+  });
+
   it('counts a profile from another model as not enrolled', async () => {
     const { getState } = await launchEnrolled({ modelId: 'older-model' });
 

@@ -1,11 +1,12 @@
 import { Mutex } from 'async-mutex';
 
 import { listTriggerIds } from '@/domain/alarms/triggers/pendingTriggers';
+import type { AlarmMode } from '@/domain/alarms/triggers/trigger';
 
 import type { SliceContext } from '../SliceContext';
 import { syncAlarmLimit } from './alarmAccess';
 import { AlarmStorage } from './AlarmStorage';
-import { attemptTwice } from './attemptTwice';
+import { runNativeCall } from '../retry';
 import { archiveOldSessions } from './sessionArchive';
 import { setIfChanged } from './stateUpdates';
 import { syncSessions } from './syncSessions';
@@ -36,7 +37,7 @@ export class AlarmReconciler {
 
     return this.mutex.runExclusive(async () => {
       if (!storage.isComplete) await storage.loadState();
-      await this.readSchedulerStatus();
+      const [alarmMode] = await Promise.all([this.syncAlarmMode(), this.syncVolumeWarning()]);
 
       // Read once: an alarm that came due between two readings would get no session and lose its trigger.
       const now = context.services.clock.getNow();
@@ -47,7 +48,7 @@ export class AlarmReconciler {
       const result = await change(now);
       // A deletion can bring another alarm within the limit.
       syncAlarmLimit(context, now);
-      await syncTriggers(context, { areAlarmsComplete: storage.areAlarmsComplete, knownIds, now });
+      await syncTriggers(context, { alarmMode, areAlarmsComplete: storage.areAlarmsComplete, knownIds, now });
 
       await archiveOldSessions(context);
       await storage.writeState();
@@ -55,16 +56,20 @@ export class AlarmReconciler {
     });
   }
 
-  private async readSchedulerStatus(): Promise<void> {
+  private async syncAlarmMode(): Promise<AlarmMode> {
     const { get, services } = this.context;
-    const { scheduler } = services;
+    const alarmMode =
+      (await runNativeCall(() => services.scheduler.capabilities())) ?? get().settings.alarmMode;
+    if (alarmMode !== get().settings.alarmMode) await get().updateSettings({ alarmMode });
+    return alarmMode;
+  }
 
-    const [alarmMode, isVolumeLow] = await Promise.all([
-      attemptTwice(() => scheduler.capabilities()),
-      attemptTwice(() => scheduler.isVolumeLow()),
-    ]);
+  private async syncVolumeWarning(): Promise<void> {
+    const { scheduler } = this.context.services;
     // iOS reports the media volume, which its system alarm does not use.
-    setIfChanged(this.context, 'isAlarmVolumeLow', scheduler.platform === 'android' && isVolumeLow === true);
-    if (alarmMode && alarmMode !== get().settings.alarmMode) await get().updateSettings({ alarmMode });
+    if (scheduler.platform === 'ios') return;
+
+    const isVolumeLow = await runNativeCall(() => scheduler.isVolumeLow());
+    setIfChanged(this.context, 'isAlarmVolumeLow', isVolumeLow ?? false);
   }
 }

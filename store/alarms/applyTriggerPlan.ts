@@ -2,7 +2,7 @@ import { diffTriggers } from '@/domain/alarms/triggers/diffTriggers';
 import { isRequiredTrigger, type PendingTrigger, type Trigger } from '@/domain/alarms/triggers/trigger';
 import type { AlarmScheduler } from '@/services/AlarmScheduler';
 
-import { attemptTwice } from './attemptTwice';
+import { runNativeCall } from '../retry';
 
 interface PlanResult {
   pendingIds: Set<string>;
@@ -26,23 +26,24 @@ export async function applyTriggerPlan(
 
   async function scheduleTriggers(triggers: Trigger[]): Promise<void> {
     for (const trigger of triggers.filter(({ id }) => !pendingIds.has(id))) {
-      if ((await attemptTwice(() => scheduler.schedule(trigger))) !== null) pendingIds.add(trigger.id);
+      const isScheduled = (await runNativeCall(() => scheduler.schedule(trigger))) !== null;
+      if (isScheduled) pendingIds.add(trigger.id);
     }
   }
 
   async function cancelTriggers(ids: string[]): Promise<void> {
     if (ids.length === 0) return;
-    if ((await attemptTwice(() => scheduler.cancel(ids))) !== null)
-      ids.forEach((id) => pendingIds.delete(id));
+    const areCancelled = (await runNativeCall(() => scheduler.cancel(ids))) !== null;
+    if (areCancelled) ids.forEach((id) => pendingIds.delete(id));
   }
 
-  // System triggers are added before their predecessors go, so a crash in between loses no alarm.
+  // System triggers are added before obsolete ones are cancelled, so a crash between the two loses no alarm.
   // Notifications are added afterwards, so the request limit is never exceeded.
   await scheduleTriggers(missing.filter(({ mode }) => mode === 'system'));
   await cancelTriggers(obsoleteIds);
   await scheduleTriggers(missing);
 
-  // AlarmKit has an unpublished limit, at which backups give way to primaries.
+  // AlarmKit has an unpublished limit. Cancelling the backups frees capacity for the primaries.
   if (listFailures().length > 0) {
     const backups = planned.filter((trigger) => trigger.mode === 'system' && !isRequiredTrigger(trigger));
     await cancelTriggers(backups.map(({ id }) => id));

@@ -1,4 +1,4 @@
-import { type AlarmChange, removeAlarm, switchAlarm, upsertAlarm } from '@/domain/alarms/alarmChanges';
+import { type AlarmChange, removeAlarm, updateEnabledState, upsertAlarm } from '@/domain/alarms/alarmChanges';
 import { getFeatureAccess } from '@/domain/membership/featureAccess';
 
 import type { SliceContext } from '../SliceContext';
@@ -61,7 +61,7 @@ export function createAlarmsSlice(
       ),
 
     setAlarmEnabled: (alarmId, isEnabled) =>
-      changeAlarm(alarmId, (now) => switchAlarm(get().alarms, alarmId, isEnabled, now)),
+      changeAlarm(alarmId, (now) => updateEnabledState(get().alarms, alarmId, isEnabled, now)),
 
     deleteAlarm: (alarmId) => changeAlarm(alarmId, () => removeAlarm(get().alarms, alarmId)),
 

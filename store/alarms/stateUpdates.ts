@@ -17,14 +17,14 @@ export function setIfChanged<Key extends keyof AppState>(
 }
 
 export function setAlarms(context: SliceContext, alarms: Alarm[]): void {
-  setIfChanged(context, 'alarms', keepIdentities(context.get().alarms, sortAlarms(alarms)));
+  setIfChanged(context, 'alarms', reuseEqualRecords(context.get().alarms, sortAlarms(alarms)));
 }
 
 export function setSessions(context: SliceContext, sessions: RingSession[]): void {
-  setIfChanged(context, 'recentSessions', keepIdentities(context.get().recentSessions, sessions));
+  setIfChanged(context, 'recentSessions', reuseEqualRecords(context.get().recentSessions, sessions));
 }
 
-function keepIdentities<T extends { id: string }>(previous: T[], next: T[]): T[] {
+function reuseEqualRecords<T extends { id: string }>(previous: T[], next: T[]): T[] {
   const previousById = new Map(previous.map((record) => [record.id, record]));
   return next.map((record) => {
     const previousRecord = previousById.get(record.id);

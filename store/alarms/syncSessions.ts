@@ -3,19 +3,19 @@ import isEqual from 'fast-deep-equal';
 import { formatAlertTitle } from '@/domain/alarms/triggers/trigger';
 import { advanceAlarms } from '@/domain/ringing/dueOccurrences';
 import { reconcileSessions } from '@/domain/ringing/reconcileSessions';
-import { describeRinging } from '@/domain/ringing/ringing';
+import { mergeOpenSessions } from '@/domain/ringing/ringing';
 import { includesSession, isSessionOpen, type SessionKey } from '@/domain/ringing/ringSession';
 
 import type { SliceContext } from '../SliceContext';
 import { getRingingAccess } from './alarmAccess';
 import type { AlarmStorage } from './AlarmStorage';
-import { attemptTwice } from './attemptTwice';
+import { runNativeCall } from '../retry';
 import { setAlarms, setSessions } from './stateUpdates';
 
 /** Opens and ends sessions by the clock and the scheduler, then updates the alarms that they belong to. */
 export async function syncSessions(context: SliceContext, storage: AlarmStorage, now: Date): Promise<void> {
   const { get, services } = context;
-  const snapshot = await attemptTwice(() => services.scheduler.getSnapshot());
+  const snapshot = await runNativeCall(() => services.scheduler.getSnapshot());
 
   // A dismissal does not wait for reconciliation, so no await may separate this read from the write.
   const { alarms, recentSessions } = get();
@@ -38,11 +38,11 @@ export async function syncSessions(context: SliceContext, storage: AlarmStorage,
 }
 
 async function publishRinging({ get, set, services }: SliceContext): Promise<void> {
-  if (get().ringing && !describeRinging(get().recentSessions)) {
-    await attemptTwice(() => services.lockScreen.setShowWhenLocked(false));
+  if (get().ringing && !mergeOpenSessions(get().recentSessions)) {
+    await runNativeCall(() => services.lockScreen.setShowWhenLocked(false));
   }
 
-  const ringing = describeRinging(get().recentSessions);
+  const ringing = mergeOpenSessions(get().recentSessions);
   if (isEqual(ringing, get().ringing)) return;
   set(
     ringing?.id === get().ringing?.id ? { ringing } : { ringing, wakeResult: null, quietPeriodEndsAt: null },
@@ -59,11 +59,11 @@ async function syncReRing(
 
   if (ringing) {
     const title = formatAlertTitle(ringing.time, ringing.labels.join(', '), formats.uses24HourClock);
-    await attemptTwice(() =>
+    await runNativeCall(() =>
       scheduler.scheduleReRing(openSessions, { title, ringtoneId: ringing.ringtoneId }),
     );
   }
 
   const staleSessions = schedulerSessions.filter((key) => !includesSession(openSessions, key));
-  if (staleSessions.length > 0) await attemptTwice(() => scheduler.completeSessions(staleSessions));
+  if (staleSessions.length > 0) await runNativeCall(() => scheduler.completeSessions(staleSessions));
 }

@@ -6,16 +6,18 @@ import {
   recordTriggerIds,
 } from '@/domain/alarms/triggers/pendingTriggers';
 import { planTriggers } from '@/domain/alarms/triggers/planTriggers';
+import type { AlarmMode } from '@/domain/alarms/triggers/trigger';
 import { isSessionOpen } from '@/domain/ringing/ringSession';
 import { isTestSession } from '@/domain/ringing/testSession';
 
 import type { SliceContext } from '../SliceContext';
 import { getRingingAccess } from './alarmAccess';
 import { applyTriggerPlan } from './applyTriggerPlan';
-import { attemptTwice } from './attemptTwice';
+import { runNativeCall } from '../retry';
 import { setAlarms, setIfChanged, setSessions } from './stateUpdates';
 
 interface TriggerSyncOptions {
+  alarmMode: AlarmMode;
   areAlarmsComplete: boolean;
   /** The `systemAlarmIds` of every readable alarm, including one that has just been deleted. */
   knownIds: ReadonlySet<string>;
@@ -26,22 +28,22 @@ interface TriggerSyncOptions {
 export async function syncTriggers(context: SliceContext, options: TriggerSyncOptions): Promise<void> {
   const { get, services } = context;
   const { scheduler } = services;
-  const { areAlarmsComplete, knownIds, now } = options;
-  const snapshot = await attemptTwice(() => scheduler.getSnapshot());
+  const { alarmMode, areAlarmsComplete, knownIds, now } = options;
+  const snapshot = await runNativeCall(() => scheduler.getSnapshot());
 
-  const { alarms, recentSessions, settings, formats } = get();
+  const { alarms, recentSessions, formats } = get();
   const { triggers, hasDroppedAlerts } = planTriggers({
     alarms,
     sessions: recentSessions,
     platform: scheduler.platform,
-    mode: settings.alarmMode,
+    mode: alarmMode,
     access: getRingingAccess(get(), now),
     uses24HourClock: formats.uses24HourClock,
     now,
   });
   const pending = snapshot
     ? inferPendingTriggers(snapshot.triggers, triggers, knownIds)
-    : [...knownIds].map((id) => ({ id, mode: settings.alarmMode }));
+    : [...knownIds].map((id) => ({ id, mode: alarmMode }));
   const ringingIds = findRingingTriggerIds(pending, alarms, recentSessions.filter(isSessionOpen));
   // A trigger with an unknown id may belong to an alarm that could not be read.
   const canCancel = (id: string): boolean => !ringingIds.has(id) && (areAlarmsComplete || knownIds.has(id));

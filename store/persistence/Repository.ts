@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
 import { type Envelope, parseEnvelope, serializeEnvelope } from './envelope';
+import { runNativeCall } from '../retry';
 
 /** A list of records under one storage key. A single value, such as the settings, is a list of one. */
 export interface Collection<T> {
@@ -12,7 +13,7 @@ export interface Collection<T> {
 }
 
 /**
- * - `readFailed`: the storage call rejected. Writes to the key are refused until a read succeeds.
+ * - `readFailed`: the storage call rejected or timed out, twice. Writes are refused until a read succeeds.
  * - `newerVersion`: a later release wrote the key. Writes to it are refused.
  * - `invalidRecords`: some entries failed validation. The valid ones remain usable and writable.
  */
@@ -92,10 +93,10 @@ export class Repository {
   }
 
   private async readEnvelope<T>(collection: Collection<T>): Promise<Envelope<T> | StorageProblem> {
-    const envelope = await this.storage.getItem(collection.key).then(
-      (text) => parseEnvelope(text, collection.schema),
-      () => 'readFailed' as const,
+    const parsedEnvelope = await runNativeCall(async () =>
+      parseEnvelope(await this.storage.getItem(collection.key), collection.schema),
     );
+    const envelope = parsedEnvelope ?? 'readFailed';
     this.reportProblem(collection, findProblem(envelope));
     return envelope;
   }

@@ -4,8 +4,8 @@ import type { DateRange } from '@/domain/photos/dateRanges';
 import { createWakePhoto, type WakePhoto } from '@/domain/photos/wakePhoto';
 import type { CapturedPhoto } from '@/services/CapturedPhoto';
 
-import { attemptTwice } from '../alarms/attemptTwice';
 import { selectFeatureAccess } from '../membershipSlice';
+import { runWithRetry } from '../retry';
 import type { SliceContext } from '../SliceContext';
 import { PhotoArchive } from './PhotoArchive';
 import { selectActiveFrameId, selectUnreadableMonths } from './selectors';
@@ -41,7 +41,7 @@ export function createPhotosSlice(context: SliceContext): PhotosSlice {
   const archive = new PhotoArchive(context);
 
   async function attemptChange<T>(change: () => Promise<T>, errorMessage: string): Promise<T | null> {
-    const result = await attemptTwice(change);
+    const result = await runWithRetry(change);
     if (result === null) get().showToast('error', errorMessage);
     return result;
   }
@@ -55,7 +55,7 @@ export function createPhotosSlice(context: SliceContext): PhotosSlice {
       await archive.loadIndex();
       await get().loadPhotoMonths([...weekDates.map(toMonth), ...selectUnreadableMonths(get())]);
       // Not awaited: a rebuild reads every month and must not delay the first screen.
-      void attemptTwice(() => archive.rebuildMissingIndex());
+      void runWithRetry(() => archive.rebuildMissingIndex());
     },
 
     loadPhotoMonths: async (months) => {

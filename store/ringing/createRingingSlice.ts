@@ -1,15 +1,16 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 
 import { QUIET_PERIOD_MS, QUIET_VOLUME } from '@/domain/ringing/quietPeriod';
-import { describeRinging } from '@/domain/ringing/ringing';
+import { mergeOpenSessions } from '@/domain/ringing/ringing';
 import { isSessionOpen } from '@/domain/ringing/ringSession';
 import { createTestSession, isTestSession } from '@/domain/ringing/testSession';
 import { type SessionEvent, transitionSession } from '@/domain/ringing/transition';
 import type { CapturedPhoto } from '@/services/CapturedPhoto';
 
 import type { AlarmReconciler } from '../alarms/AlarmReconciler';
-import { attemptTwice } from '../alarms/attemptTwice';
 import { readMissedDates } from '../alarms/sessionArchive';
+import { selectCanRing } from '../alarmStatus';
+import { runNativeCall } from '../retry';
 import type { SliceContext } from '../SliceContext';
 import type { RingingSlice, WakeResult } from './RingingSlice';
 
@@ -22,7 +23,7 @@ export function createRingingSlice(context: SliceContext, reconciler: AlarmRecon
     const { recentSessions } = get();
     set({ recentSessions: recentSessions.map((session) => transitionSession(session, event)) });
     ringtonePlayer.stopRingtone();
-    await attemptTwice(() => scheduler.completeSessions(recentSessions.filter(isSessionOpen)));
+    await runNativeCall(() => scheduler.completeSessions(recentSessions.filter(isSessionOpen)));
   }
 
   async function dismissWithPhoto(photo: CapturedPhoto, sessionId: string, label: string): Promise<void> {
@@ -53,7 +54,7 @@ export function createRingingSlice(context: SliceContext, reconciler: AlarmRecon
 
     dismissRinging: async (photo) => {
       const openSessions = get().recentSessions.filter(isSessionOpen);
-      const wakeUp = describeRinging(openSessions.filter((session) => !isTestSession(session)));
+      const wakeUp = mergeOpenSessions(openSessions.filter((session) => !isTestSession(session)));
 
       if (wakeUp) await dismissWithPhoto(photo, wakeUp.id, wakeUp.labels.join(', '));
       else if (openSessions.length > 0) await dismissTestAlarm();
@@ -67,22 +68,19 @@ export function createRingingSlice(context: SliceContext, reconciler: AlarmRecon
 
     closeWakeResult: async () => {
       if (!get().wakeResult) return;
-      await attemptTwice(() => lockScreen.setShowWhenLocked(false));
+      await runNativeCall(() => lockScreen.setShowWhenLocked(false));
       set({ wakeResult: null });
     },
 
     startQuietPeriod: () => {
       if (!get().ringing || get().quietPeriodEndsAt) return;
       set({ quietPeriodEndsAt: addMilliseconds(clock.getNow(), QUIET_PERIOD_MS) });
-      void attemptTwice(() => scheduler.lowerVolume(QUIET_VOLUME, QUIET_PERIOD_MS));
+      void runNativeCall(() => scheduler.lowerVolume(QUIET_VOLUME, QUIET_PERIOD_MS));
     },
 
     scheduleTestAlarm: async () => {
       // Without the permission, scheduling a notification succeeds but nothing is delivered.
-      const { settings, permissions } = get();
-      if (settings.alarmMode === 'notification' && permissions.notifications !== 'granted') {
-        return 'schedulingFailed';
-      }
+      if (!selectCanRing(get())) return 'schedulingFailed';
 
       const isAdded = await reconciler.applyChange((now) => {
         if (get().ringing) return false;

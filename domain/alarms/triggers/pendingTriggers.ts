@@ -36,10 +36,10 @@ export function inferPendingTriggers(
 ): PendingTrigger[] {
   const listedIds = new Set(listed.map(({ id }) => id));
   const plannedIds = new Set(planned.map(({ id }) => id));
-  const hiddenIds = [...knownIds].filter((id) => !listedIds.has(id) && !plannedIds.has(id));
+  const unlistedIds = [...knownIds].filter((id) => !listedIds.has(id) && !plannedIds.has(id));
   return [
     ...listed.filter(({ id, isUnconfirmed }) => !(isUnconfirmed && plannedIds.has(id))),
-    ...hiddenIds.map((id) => ({ id, mode: 'system' as const })),
+    ...unlistedIds.map((id) => ({ id, mode: 'system' as const })),
   ];
 }
 

@@ -1,3 +1,5 @@
+import { createPendingPromise } from '@/test/faultInjection';
+
 import { DevicePermissions } from '../DevicePermissions';
 
 const IOS_STATUS = {
@@ -61,6 +63,18 @@ describe('DevicePermissions', () => {
     systemAlarm.getStatus.mockRejectedValue(new Error('getStatus failed'));
 
     expect(await permissions.getStatuses()).toMatchObject({ camera: 'granted', alarms: 'undetermined' });
+  });
+
+  it('reports the other permissions after 2 s when one read never settles', async () => {
+    jest.useFakeTimers();
+    const { permissions, systemAlarm } = createPermissions();
+    systemAlarm.getStatus.mockImplementation(createPendingPromise);
+    const handleStatuses = jest.fn();
+
+    void permissions.getStatuses().then(handleStatuses);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(handleStatuses).toHaveBeenCalledWith(expect.objectContaining({ camera: 'granted' }));
   });
 
   it('asks for alerts and sounds, and not for a badge', async () => {

@@ -7,9 +7,11 @@ import type { NotificationsBinding } from './NotificationsBinding';
 import { type SchedulingBinding, SystemAlarmFacility } from './SystemAlarmFacility';
 import type { AlarmFacility, AlarmScheduler } from '../../AlarmScheduler';
 import type { Clock } from '../../Clock';
+import { waitForResult } from '../../timeouts';
 
 /** From 0 to 1. A lower volume may not wake a sleeper. */
 const MIN_AUDIBLE_VOLUME = 0.25;
+const NOTIFICATION_READ_TIMEOUT_MS = 2000;
 
 /** Reads and cancels through both facilities in either mode, so a change of mode leaves no trigger behind. */
 export class DeviceScheduler implements AlarmScheduler {
@@ -62,8 +64,14 @@ export class DeviceScheduler implements AlarmScheduler {
   async getSnapshot(): Promise<SchedulerSnapshot> {
     const [system, notification] = await Promise.all([
       this.facilities.system.getSnapshot(),
-      this.facilities.notification.getSnapshot(),
+      waitForResult(this.facilities.notification.getSnapshot(), NOTIFICATION_READ_TIMEOUT_MS),
     ]);
+    if (notification === null) {
+      // Ringing must open for a system alarm, or nothing could stop it.
+      if (system.openSessions.length > 0) return system;
+      throw new Error('Cannot read the pending notification requests');
+    }
+
     return {
       ...system,
       triggers: [...system.triggers, ...notification.triggers],

@@ -105,7 +105,9 @@ describe.each(CASES)('a $kind at each call, on $platform in $mode mode', ({ kind
       const app = await launchAlarmApp({ ...configuration, alarms: [] });
 
       await runWithFault(listTargets(app), () => app.state.scheduleTestAlarm());
-      await app.restartApp('2027-01-11T06:00:15');
+      app.quitApp();
+      await app.setClock('2027-01-11T06:00:15');
+      await app.launchApp();
       await app.completeHold();
 
       expect(app.state.recentSessions).toEqual([]);

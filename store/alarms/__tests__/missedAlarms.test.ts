@@ -105,6 +105,44 @@ describe('a missed alarm', () => {
   });
 });
 
+describe("a session that is still open at its alarm's next occurrence", () => {
+  it('is missed if iOS ended its re-ring unreported the day before', async () => {
+    const app = await launchAlarmApp({ platform: 'ios' });
+    app.quitApp();
+    await app.advanceTimeTo('2027-01-11T07:00:12');
+    await app.stopFromLockScreen();
+    await app.advanceTimeTo('2027-01-11T07:01:20');
+    app.scheduler.endAlertUnreported();
+
+    await app.restartApp('2027-01-12T07:00:10');
+
+    expect(app.listSessionStates()).toEqual(['missed', 'ringing']);
+  });
+
+  describe('because a notification repeated for two days', () => {
+    async function dismissOnWednesday() {
+      const app = await launchRingingApp({ platform: 'ios', mode: 'notification' });
+      app.quitApp();
+      await app.setClock('2027-01-13T07:00:10');
+      await app.launchApp();
+      await app.completeHold();
+      return app;
+    }
+
+    it('marks the days that have no V-sign as missed', async () => {
+      const app = await dismissOnWednesday();
+
+      expect(await app.state.readMissedDates('2027-01')).toEqual(['2027-01-11', '2027-01-12']);
+    });
+
+    it('ends the repetition with one V-sign', async () => {
+      const app = await dismissOnWednesday();
+
+      expect(listFiringTimes(app.device)[0]).toBe('2027-01-14T06:00:00Z');
+    });
+  });
+});
+
 describe('a long history', () => {
   const sessions = Array.from({ length: 365 }, (_, dayIndex) =>
     buildSession({

@@ -67,8 +67,9 @@ describe('an earlier month whose read failed', () => {
   it('is no longer reported after the next load', async () => {
     const device = createDevice();
     const { getState } = await launchStore(device);
-    jest.spyOn(device.storage, 'getItem').mockRejectedValueOnce(new Error('Injected failure'));
+    const getItem = jest.spyOn(device.storage, 'getItem').mockRejectedValue(new Error('Injected failure'));
     await getState().loadPhotoMonths(['2026-06']);
+    getItem.mockRestore();
 
     await getState().loadApp();
 
