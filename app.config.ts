@@ -97,6 +97,8 @@ export default function buildAppConfig({ config }: ConfigContext): Partial<ExpoC
           barcodeScannerEnabled: false,
         },
       ],
+      // The text is English only. Android would otherwise mirror the layout under a right-to-left language.
+      ['expo-localization', { supportsRTL: false }],
       [
         'expo-media-library',
         {
