@@ -41,7 +41,8 @@ export class FakeScheduler extends DeviceScheduler {
   private readonly clock: FakeClock;
 
   constructor({ clock, lifecycle, permissions }: FakeDevice, platform: AlarmPlatform = 'android') {
-    const systemAlarm = new (platform === 'ios' ? FakeIosAlarm : FakeAndroidAlarm)(clock, permissions);
+    const systemAlarm =
+      platform === 'ios' ? new FakeIosAlarm(clock, permissions) : new FakeAndroidAlarm(clock, permissions);
     const notifications = new FakeNotifications(clock, permissions, lifecycle);
     super(platform, systemAlarm, notifications, clock);
     this.systemAlarm = systemAlarm;

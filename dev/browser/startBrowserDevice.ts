@@ -64,6 +64,6 @@ function applyFirstLaunchState({ permissions, localization }: BrowserServices): 
   permissions.statuses.camera = 'undetermined';
   permissions.statuses.notifications = 'undetermined';
   permissions.statuses.alarms = 'undetermined';
-  localization.formats.uses24HourClock = !new Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions()
-    .hour12;
+  const { hour12 } = new Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions();
+  localization.formats.uses24HourClock = !hour12;
 }

@@ -1,9 +1,9 @@
 import { FREE_MEMBERSHIP } from '@/domain/membership/entitlement';
 import type { PromptedPermission } from '@/services/Permissions';
-import { addMinutes } from 'date-fns/addMinutes';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
+import { advanceClock, missNextAlarm } from './clockControls';
 import type { BrowserServices } from '../browser/BrowserServices';
 import { switchCameraMode } from '../browser/cameraMode';
 import { resetBrowserDevice } from '../browser/startBrowserDevice';
@@ -17,7 +17,7 @@ export interface PanelControl {
   applyChange: () => unknown;
 }
 
-export interface PanelGroup {
+interface PanelGroup {
   title: string;
   controls: PanelControl[];
 }
@@ -69,13 +69,14 @@ export function listPanelGroups(device: BrowserServices): PanelGroup[] {
       },
     ),
     createChoiceGroup('Storage', ['available', 'full'], storage.isFull ? 'full' : 'available', (state) => {
-      for (const store of [storage, device.photoFiles, device.album]) store.isFull = state === 'full';
+      for (const service of [storage, device.photoFiles, device.album]) service.isFull = state === 'full';
     }),
     createDataGroup(device),
   ];
 }
 
-function createAlarmGroup({ scheduler }: BrowserServices): PanelGroup {
+function createAlarmGroup(device: BrowserServices): PanelGroup {
+  const { scheduler } = device;
   const nextTrigger = scheduler.listPendingTriggers().at(0);
 
   return {
@@ -87,11 +88,12 @@ function createAlarmGroup({ scheduler }: BrowserServices): PanelGroup {
         isDisabled: !scheduler.getPlayback(),
         applyChange: () => scheduler.stopFromLockScreen(),
       },
+      { label: 'Miss next alarm', isDisabled: !nextTrigger, applyChange: () => missNextAlarm(device) },
     ],
   };
 }
 
-function createClockGroup({ clock }: BrowserServices): PanelGroup {
+function createClockGroup(device: BrowserServices): PanelGroup {
   const minutesByLabel = {
     '+1 minute': 1,
     '+10 minutes': 10,
@@ -100,10 +102,10 @@ function createClockGroup({ clock }: BrowserServices): PanelGroup {
   };
 
   return {
-    title: `Clock: ${format(clock.getNow(), TIME_FORMAT)}`,
+    title: `Clock: ${format(device.clock.getNow(), TIME_FORMAT)}`,
     controls: Object.entries(minutesByLabel).map(([label, minuteCount]) => ({
       label,
-      applyChange: () => clock.setTime(addMinutes(clock.getNow(), minuteCount)),
+      applyChange: () => advanceClock(device, minuteCount),
     })),
   };
 }
