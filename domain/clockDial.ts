@@ -2,7 +2,7 @@ import type { ClockTime } from './clockTime';
 import { setDayPeriod, type TimeUnit, toTimeEntry } from './timeEntry';
 
 /** In points from the dial's centre. `y` increases downwards. */
-export interface DialPoint {
+interface DialPoint {
   x: number;
   y: number;
 }

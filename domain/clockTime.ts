@@ -15,6 +15,10 @@ export function toClockTime(instant: Date): ClockTime {
   return { hour: instant.getHours(), minute: instant.getMinutes() };
 }
 
+export function compareClockTimes(first: ClockTime, second: ClockTime): number {
+  return first.hour - second.hour || first.minute - second.minute;
+}
+
 export function formatTimeParts({ hour, minute }: ClockTime, uses24HourClock: boolean): ClockTimeParts {
   if (uses24HourClock) return { digits: `${padDigits(hour)}:${padDigits(minute)}`, period: null };
   return { digits: `${hour % 12 || 12}:${padDigits(minute)}`, period: hour < 12 ? 'AM' : 'PM' };

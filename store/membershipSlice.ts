@@ -47,9 +47,9 @@ export function selectHasSubscription(state: AppState): boolean {
 
 export function createMembershipSlice({ get, set, repository, services }: SliceContext): MembershipSlice {
   const { billing, clock } = services;
-  /** Increases with each refresh and each applied response, which make every earlier refresh stale. */
+  /** Increases with each refresh and each applied response. A refresh with a lower revision is stale. */
   let revision = 0;
-  /** The cache is then no newer than `entitlement`, and is older if a write failed. */
+  /** Once true, the cache is no newer than `entitlement`, and is older if a write failed. */
   let hasBillingResponded = false;
 
   function getCurrentAccess(): FeatureAccess {

@@ -45,6 +45,7 @@ export function createSettingsSlice({ get, set, repository }: SliceContext): Set
     updateSettings: async (changes) => {
       const settings = { ...get().settings, ...changes };
       set({ settings });
+      // Merges into the stored record, because `settings` holds defaults after a failed read.
       await get().attemptWrite(() =>
         repository.updateRecords(SETTINGS_COLLECTION, ([stored = settings]) => [{ ...stored, ...changes }]),
       );

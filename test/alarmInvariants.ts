@@ -9,8 +9,8 @@ import type { AlarmApp } from './AlarmApp';
 
 type Trigger = QueuedTrigger<unknown>;
 
-/** Returns one message for each broken invariant. `heldSessionIds` were open when a hold completed. */
-export function findInvariantViolations(app: AlarmApp, heldSessionIds: string[] = []) {
+/** Returns one message per violation. `expectedDismissedIds` are the sessions open at a completed hold. */
+export function findInvariantViolations(app: AlarmApp, expectedDismissedIds: string[] = []) {
   const { alarms, recentSessions, settings } = app.state;
   const { systemAlarm, notifications } = app.scheduler;
   // A system trigger cannot fire without the alarm permission.
@@ -31,7 +31,7 @@ export function findInvariantViolations(app: AlarmApp, heldSessionIds: string[] 
       .filter((session) => isSessionOpen(session) && !willRing)
       .map(({ id }) => `Open session ${id} is silent and has no re-ring`),
     ...recentSessions
-      .filter(({ id, state }) => (state === 'dismissed') !== heldSessionIds.includes(id))
+      .filter(({ id, state }) => (state === 'dismissed') !== expectedDismissedIds.includes(id))
       .map(({ id, state }) => `Session ${id} is ${state}, which disagrees with the completed holds`),
     ...(notifications.peakRequestCount > 64 ? ['More than 64 notifications were pending'] : []),
   ];

@@ -7,7 +7,9 @@ import type { FakeServices } from '@/dev/FakeServices';
  *   scenario then calls `quitApp` and launches again. It must not advance the timers, which would time out
  *   the calls of the terminated process.
  */
-export type FaultKind = 'failure' | 'outage' | 'restart';
+export const FAULT_KINDS = ['failure', 'outage', 'restart'] as const;
+
+export type FaultKind = (typeof FAULT_KINDS)[number];
 
 /** A service and the names of its asynchronous methods. */
 interface FaultTarget {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { compareClockTimes } from '../clockTime';
 import { localDateTimeSchema } from './localDateTime';
 
 export const REPEAT_MODES = ['once', 'daily', 'weekdays', 'weekends', 'custom'] as const;
@@ -55,8 +56,7 @@ export function disableAlarm(alarm: Alarm, disabledReason: DisabledReason | null
 /** Orders alarms by time of day, then by age. */
 export function sortAlarms(alarms: readonly Alarm[]): Alarm[] {
   return [...alarms].sort(
-    (first, second) =>
-      first.hour - second.hour || first.minute - second.minute || compareCreationTimes(first, second),
+    (first, second) => compareClockTimes(first, second) || compareCreationTimes(first, second),
   );
 }
 

@@ -4,7 +4,7 @@ import type { Entitlement } from './entitlement';
 
 export const RENEWAL_GRACE_DAYS = 7;
 
-export type PlanStatus =
+type PlanStatus =
   | { state: 'free' | 'lifetime' }
   | { state: 'subscribed' | 'expired'; expiresAt: Date }
   /** The store has not answered since the expiry, so the subscription may have renewed. */

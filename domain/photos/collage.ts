@@ -1,4 +1,4 @@
-import type { ClockTime } from '../clockTime';
+import { type ClockTime, compareClockTimes } from '../clockTime';
 import { calculateStreak } from './streak';
 import { getCaptureTime, listPhotoDates, type WakePhoto } from './wakePhoto';
 
@@ -9,7 +9,7 @@ interface MonthReport {
   wakeUpCount: number;
   /** Counts only the days of the month. */
   bestStreak: number;
-  /** The median capture time, which an occasional nap does not move. */
+  /** The median capture time, which is robust to outliers such as a nap. */
   usualTime: ClockTime;
 }
 
@@ -21,7 +21,7 @@ interface TileLayout<T> {
 /** `photos` must not be empty. */
 export function createMonthReport(photos: readonly WakePhoto[]): MonthReport {
   const dates = [...new Set(listPhotoDates(photos))];
-  const times = photos.map(getCaptureTime).sort((a, b) => a.hour - b.hour || a.minute - b.minute);
+  const times = photos.map(getCaptureTime).sort(compareClockTimes);
   return {
     wakeUpCount: photos.length,
     bestStreak: Math.max(...dates.map((date) => calculateStreak(dates, date))),

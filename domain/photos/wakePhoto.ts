@@ -35,7 +35,7 @@ export function createWakePhoto(details: PhotoDetails, now: Date): WakePhoto {
   return buildRecord(details, formatISO(now));
 }
 
-/** Rebuilds a record, without its label and frame, for each original in `paths` whose thumbnail is too. */
+/** Rebuilds a record, without its label and frame, for each original and thumbnail pair in `paths`. */
 export function recoverPhotos(paths: readonly string[]): WakePhoto[] {
   return paths.flatMap((path) => {
     const match = ORIGINAL_PATH_PATTERN.exec(path);

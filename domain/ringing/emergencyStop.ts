@@ -8,7 +8,7 @@ const REQUIRED_RETRY_COUNT = 3;
 const REQUIRED_ATTEMPT_MS = 5 * millisecondsInMinute;
 
 /** How long somebody has tried to stop the alarm. Only time with a face in view counts. */
-export interface AttemptTimer {
+interface AttemptTimer {
   elapsedMs: number;
   /** Capture time of the latest frame on a monotonic clock. */
   lastFrameAtMs: number;

@@ -1,6 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 
-/** When a face first appears, the volume drops for this long so that the household can sleep on. */
+/** When a face first appears, the volume drops for this long so that it disturbs other sleepers less. */
 export const QUIET_PERIOD_MS = 20_000;
 export const QUIET_VOLUME = 0.3;
 export const FULL_VOLUME = 1;

@@ -1,6 +1,7 @@
 import { FakeCamera } from '@/dev/FakeCamera';
 import { FakeRecognizer } from '@/dev/FakeRecognizer';
 import { ENROLMENT_SEARCH_TARGET } from '@/recognition/enrolment/enrolment';
+import { createPendingPromise } from '@/test/faultInjection';
 
 import { CAPTURE_TIMEOUT_MS, MODEL_TIMEOUT_MS, runCaptureLoop } from '../captureLoop';
 
@@ -21,10 +22,6 @@ function startLoop(onFrame = jest.fn()) {
   const getTarget = () => ENROLMENT_SEARCH_TARGET;
   void runCaptureLoop({ source: camera, recognizer, signal: controller.signal, getTarget, onFrame, onFault });
   return { onFrame, onFault, stopLoop: () => controller.abort() };
-}
-
-function createPendingPromise() {
-  return new Promise<never>(() => undefined);
 }
 
 it('keeps one capture in flight', async () => {

@@ -8,7 +8,7 @@ import { FACE_PROFILE_COLLECTION, selectIsFaceEnrolled } from '../faceSlice';
 const OLD_SIGNATURES = buildSignatures('owner');
 const NEW_SIGNATURES = buildSignatures('stranger');
 
-async function launchEnrolled(overrides?: Parameters<typeof seedFaceProfile>[1]) {
+async function launchEnrolledStore(overrides?: Parameters<typeof seedFaceProfile>[1]) {
   const device = createDevice('2027-01-11T06:59');
   seedFaceProfile(device, overrides);
   seedAlarms(device, [buildAlarm()]);
@@ -17,7 +17,7 @@ async function launchEnrolled(overrides?: Parameters<typeof seedFaceProfile>[1])
 
 describe('loading', () => {
   it('counts a stored profile as enrolled', async () => {
-    const { getState } = await launchEnrolled();
+    const { getState } = await launchEnrolledStore();
 
     expect(selectIsFaceEnrolled(getState())).toBe(true);
   });
@@ -34,13 +34,13 @@ describe('loading', () => {
   });
 
   it('counts a profile from another model as not enrolled', async () => {
-    const { getState } = await launchEnrolled({ modelId: 'older-model' });
+    const { getState } = await launchEnrolledStore({ modelId: 'older-model' });
 
     expect(selectIsFaceEnrolled(getState())).toBe(false);
   });
 
   it('reports a profile with fewer than five signatures as invalid', async () => {
-    const { getState } = await launchEnrolled({ signatures: OLD_SIGNATURES.slice(1) });
+    const { getState } = await launchEnrolledStore({ signatures: OLD_SIGNATURES.slice(1) });
 
     expect(getState().unreadableCollections).toMatchObject([{ problem: 'invalidRecords' }]);
   });
@@ -48,7 +48,7 @@ describe('loading', () => {
 
 describe('saveFaceProfile', () => {
   it('replaces the profile, also after a restart', async () => {
-    const { device, getState, quitApp } = await launchEnrolled();
+    const { device, getState, quitApp } = await launchEnrolledStore();
 
     await getState().saveFaceProfile(NEW_SIGNATURES);
     quitApp();
@@ -62,7 +62,7 @@ describe('saveFaceProfile', () => {
   });
 
   it('keeps the old profile when storage is full', async () => {
-    const { device, getState } = await launchEnrolled();
+    const { device, getState } = await launchEnrolledStore();
     device.storage.isFull = true;
 
     const result = await getState().saveFaceProfile(NEW_SIGNATURES);
@@ -72,7 +72,7 @@ describe('saveFaceProfile', () => {
   });
 
   it('is rejected while an alarm rings', async () => {
-    const { device, getState } = await launchEnrolled();
+    const { device, getState } = await launchEnrolledStore();
     await advanceTimeTo(device, '2027-01-11T07:00:05');
 
     const result = await getState().saveFaceProfile(NEW_SIGNATURES);
@@ -84,7 +84,7 @@ describe('saveFaceProfile', () => {
 
 describe('eraseFaceProfile', () => {
   it('leaves no face enrolled', async () => {
-    const { getState } = await launchEnrolled();
+    const { getState } = await launchEnrolledStore();
 
     await getState().eraseFaceProfile();
 
@@ -92,7 +92,7 @@ describe('eraseFaceProfile', () => {
   });
 
   it("removes another model's signatures from storage too", async () => {
-    const { device, getState } = await launchEnrolled({ modelId: 'older-model' });
+    const { device, getState } = await launchEnrolledStore({ modelId: 'older-model' });
 
     await getState().eraseFaceProfile();
 
@@ -100,7 +100,7 @@ describe('eraseFaceProfile', () => {
   });
 
   it('is rejected while an alarm rings', async () => {
-    const { device, getState } = await launchEnrolled();
+    const { device, getState } = await launchEnrolledStore();
     await advanceTimeTo(device, '2027-01-11T07:00:05');
 
     const result = await getState().eraseFaceProfile();

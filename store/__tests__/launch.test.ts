@@ -5,7 +5,7 @@ import { createPendingPromise } from '@/test/faultInjection';
 import { SETTINGS_COLLECTION } from '../settingsSlice';
 
 /** Returns the closed app at `time`, after its 07:00 alarm has fired. */
-async function ringWhileClosed(time: string, options?: Parameters<typeof launchAlarmApp>[0]) {
+async function fireAlarmWhileClosed(time: string, options?: Parameters<typeof launchAlarmApp>[0]) {
   const app = await launchAlarmApp(options);
   app.quitApp();
   await app.advanceTimeTo(`2027-01-11T${time}`);
@@ -14,7 +14,7 @@ async function ringWhileClosed(time: string, options?: Parameters<typeof launchA
 
 describe('a background launch by the iOS stop intent', () => {
   async function launchByStopIntent() {
-    const app = await ringWhileClosed('07:00:12', { platform: 'ios' });
+    const app = await fireAlarmWhileClosed('07:00:12', { platform: 'ios' });
     await app.stopFromLockScreen();
     await app.launchInBackground();
     return app;
@@ -53,7 +53,7 @@ describe('a native call that never settles', () => {
   it.each(['capabilities', 'getSnapshot', 'scheduleReRing'] as const)(
     'to %s does not keep Ringing closed',
     async (methodName) => {
-      const app = await ringWhileClosed('07:00:05');
+      const app = await fireAlarmWhileClosed('07:00:05');
       jest.spyOn(app.scheduler, methodName).mockImplementation(createPendingPromise);
       await app.launchApp();
 
@@ -66,20 +66,21 @@ describe('a native call that never settles', () => {
   it.each(['getItem', 'setItem'] as const)(
     'to %s does not keep a V-sign from stopping the alarm',
     async (methodName) => {
-      const app = await ringWhileClosed('07:00:05');
+      const app = await fireAlarmWhileClosed('07:00:05');
       jest.spyOn(app.device.storage, methodName).mockImplementation(createPendingPromise);
       await app.launchApp();
       await app.advanceTimeTo('2027-01-11T07:02');
 
-      if (app.state.isLoaded) void app.completeHold();
+      void app.completeHold();
       await jest.advanceTimersByTimeAsync(0);
 
+      expect(app.state.isLoaded).toBe(true);
       expect(getAlarmPlayback(app.device)).toBeNull();
     },
   );
 
   it('to completeSessions does not lose the photo', async () => {
-    const app = await ringWhileClosed('07:00:05');
+    const app = await fireAlarmWhileClosed('07:00:05');
     await app.launchApp();
     jest.spyOn(app.scheduler, 'completeSessions').mockImplementation(createPendingPromise);
 
@@ -91,7 +92,7 @@ describe('a native call that never settles', () => {
 });
 
 test('a system alarm that has rung for 20 minutes opens Ringing while notifications cannot be listed', async () => {
-  const app = await ringWhileClosed('07:20');
+  const app = await fireAlarmWhileClosed('07:20');
   jest
     .spyOn(app.scheduler.notifications, 'getAllScheduledNotificationsAsync')
     .mockRejectedValue(new Error('Injected failure'));

@@ -16,15 +16,7 @@ export async function archiveOldSessions(context: SliceContext): Promise<void> {
     .slice(0, -RECENT_ENDED_SESSION_COUNT);
   const months = new Set(oldSessions.map(({ dueLocal }) => toMonth(dueLocal)));
 
-  await Promise.allSettled(
-    [...months].map((month) =>
-      archiveMonth(
-        context,
-        month,
-        oldSessions.filter(({ dueLocal }) => toMonth(dueLocal) === month),
-      ),
-    ),
-  );
+  await Promise.allSettled([...months].map((month) => archiveMonth(context, month, oldSessions)));
 }
 
 export async function readMissedDates({ get, repository }: SliceContext, month: string): Promise<string[]> {
@@ -41,8 +33,9 @@ export async function readMissedDates({ get, repository }: SliceContext, month: 
 async function archiveMonth(
   { get, set, repository }: SliceContext,
   month: string,
-  sessions: RingSession[],
+  oldSessions: RingSession[],
 ): Promise<void> {
+  const sessions = oldSessions.filter(({ dueLocal }) => toMonth(dueLocal) === month);
   const ids = new Set(sessions.map(({ id }) => id));
   await repository.updateRecords(getSessionArchive(month), (archived) => [
     ...archived.filter(({ id }) => !ids.has(id)),

@@ -38,15 +38,16 @@ export async function syncSessions(context: SliceContext, storage: AlarmStorage,
 }
 
 async function publishRinging({ get, set, services }: SliceContext): Promise<void> {
-  if (get().ringing && !mergeOpenSessions(get().recentSessions)) {
+  // The next screen must not render above the lock screen.
+  if (get().ringing && !get().recentSessions.some(isSessionOpen)) {
     await runNativeCall(() => services.lockScreen.setShowWhenLocked(false));
   }
 
   const ringing = mergeOpenSessions(get().recentSessions);
   if (isEqual(ringing, get().ringing)) return;
-  set(
-    ringing?.id === get().ringing?.id ? { ringing } : { ringing, wakeResult: null, quietPeriodEndsAt: null },
-  );
+
+  const isSameRing = ringing?.id === get().ringing?.id;
+  set(isSameRing ? { ringing } : { ringing, wakeResult: null, quietPeriodEndsAt: null });
 }
 
 /** Makes the scheduler ring for the open sessions and for no others. */

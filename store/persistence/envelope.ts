@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 /** The content of one storage key. Rewriting a key carries `invalid` and `quarantined` over unchanged. */
 export interface Envelope<T> {

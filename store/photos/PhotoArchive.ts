@@ -44,11 +44,11 @@ export class PhotoArchive {
   /** Rejects if the month cannot be read. */
   async loadMonth(month: string): Promise<void> {
     const { problem } = await this.mutex.runExclusive(() => this.readMonth(month));
-    if (problem === 'invalidRecords') await this.applyChange([month], () => Promise.resolve());
+    if (problem === 'invalidRecords') await this.runRepair([month]);
   }
 
   async rebuildMissingIndex(): Promise<void> {
-    if (!this.isConsistent) await this.applyChange([], () => Promise.resolve());
+    if (!this.isConsistent) await this.runRepair([]);
   }
 
   /** Resolves to the stored record, which is an earlier one if `photo.sessionId` already has a photo. */
@@ -95,6 +95,11 @@ export class PhotoArchive {
     });
   }
 
+  private runRepair(months: string[]): Promise<void> {
+    return this.applyChange(months, () => Promise.resolve());
+  }
+
+  /** Runs `change`, then repairs `changedMonths`, or every month unless `isConsistent`. */
   private applyChange<T>(changedMonths: string[], change: () => Promise<T>): Promise<T> {
     return this.mutex.runExclusive(async () => {
       await this.context.repository.removeCollection(PHOTO_INDEX_COLLECTION);
@@ -134,9 +139,7 @@ export class PhotoArchive {
 
     const recoveredPhotos = recoverPhotos(unreferencedPaths);
     if (recoveredPhotos.length > 0) {
-      await this.updateMonth(month, (photos) =>
-        [...photos, ...recoveredPhotos].sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt)),
-      );
+      await this.updateMonth(month, (photos) => [...photos, ...recoveredPhotos].sort(compareCaptureTimes));
     }
 
     // An invalid entry may refer to any file of the month.
@@ -178,6 +181,10 @@ export class PhotoArchive {
       photoRanges: replaceMonthDates(photoRanges, month, listPhotoDates(photos)),
     }));
   }
+}
+
+function compareCaptureTimes(first: WakePhoto, second: WakePhoto): number {
+  return Date.parse(first.takenAt) - Date.parse(second.takenAt);
 }
 
 function excludePhotoFiles(paths: string[], photos: WakePhoto[]): string[] {

@@ -31,6 +31,7 @@ describe('findDraftErrors', () => {
 describe('applyDraft', () => {
   it.each([
     ['  Morning \n\t run ', 'Morning run'],
+    ['\u200b \u200b', ''],
     ['<b>%s</b> & "co"', '<b>%s</b> & "co"'],
   ])('stores the label %j as %j', (label, expected) => {
     expect(applyDraft({ ...createAlarmDraft(), label }, undefined, NOW).label).toBe(expected);

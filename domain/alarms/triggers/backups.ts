@@ -8,7 +8,7 @@ import { createFollowUp, listDistinctOccurrences } from './followUps';
 import { getDueWeekdays, getMinuteOfWeek } from './minuteOfWeek';
 import type { TriggerDefinition, TriggerSchedule, UpcomingAlarm } from './trigger';
 
-/** An alarm that fires during another's alert can silence both, so a sleeper first gets this much sound. */
+/** An alarm that fires during another's alert can silence both, so the primary first sounds for this long. */
 const BACKUP_DELAY_MINUTES = 10;
 const BACKUP_NOTIFICATION_DELAY_MS = 120_000;
 

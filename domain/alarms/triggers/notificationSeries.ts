@@ -12,7 +12,7 @@ const FOLLOW_UP_COUNT = SERIES_DURATION_MS / SERIES_INTERVAL_MS - 1;
 
 /**
  * Plans notification mode in order of importance: the follow-ups of the soonest occurrence, every first
- * notification, then the follow-ups of later occurrences. The request limit cuts the list from its end.
+ * notification, then the follow-ups of later occurrences. The request limit truncates the list.
  */
 export function planNotificationSeries(alarms: readonly UpcomingAlarm[], now: Date): TriggerDefinition[] {
   const [soonestFollowUps = [], ...laterFollowUps] = listDistinctOccurrences(alarms).map(listFollowUps);

@@ -10,17 +10,20 @@ function listRequests(app: AlarmApp) {
   return app.scheduler.notifications.queue.listTriggers().map(({ payload }) => payload);
 }
 
+/** Lists `alertCount` UTC times, 30 s apart. */
+function listSeriesTimes(firstTime: string, alertCount: number) {
+  return Array.from({ length: alertCount }, (_, index) =>
+    new Date(Date.parse(firstTime) + index * 30_000).toISOString().replace('.000', ''),
+  );
+}
+
 describe.each(['android', 'ios'] as const)('notification mode on %s', (platform) => {
   const configuration = { platform, mode: 'notification' } as const;
 
   it('alerts every 30 s for 10 minutes', async () => {
     const app = await launchAlarmApp(configuration);
 
-    const offsetsMs = listFiringTimes(app.device).map(
-      (time) => Date.parse(time) - Date.parse('2027-01-11T07:00'),
-    );
-
-    expect(offsetsMs).toEqual(Array.from({ length: 20 }, (_, index) => index * 30_000));
+    expect(listFiringTimes(app.device)).toEqual(listSeriesTimes('2027-01-11T06:00:00Z', 20));
   });
 
   it('opens Ringing when the last alert launches the app', async () => {
@@ -39,11 +42,29 @@ describe.each(['android', 'ios'] as const)('notification mode on %s', (platform)
     expect(app.listSessionStates()).toEqual(['missed']);
   });
 
-  it('continues the series while Ringing is open', async () => {
-    const app = await launchRingingApp(configuration);
+  it('opens Ringing from a notification that is tapped after the series has ended', async () => {
+    const app = await launchAlarmApp(configuration);
+
+    await app.restartApp('2027-01-11T07:12');
+
+    expect(app.listSessionStates()).toEqual(['ringing']);
+  });
+
+  it("plans the next day's whole series after an unanswered one", async () => {
+    const app = await launchAlarmApp(configuration);
+
+    await app.restartApp('2027-01-11T09:00');
+
+    expect(listFiringTimes(app.device)).toEqual(listSeriesTimes('2027-01-12T06:00:00Z', 20));
+  });
+
+  it('keeps the remaining 18 alerts while Ringing is open at 07:00:42', async () => {
+    const app = await launchAlarmApp(configuration);
+
+    await app.restartApp('2027-01-11T07:00:42');
 
     expect(listFiringTimes(app.device)).toEqual(
-      expect.arrayContaining(['2027-01-11T06:00:30Z', '2027-01-11T06:09:30Z']),
+      expect.arrayContaining(listSeriesTimes('2027-01-11T06:01:00Z', 18)),
     );
   });
 

@@ -29,6 +29,14 @@ describe('saveAlarm', () => {
     },
   );
 
+  it('schedules a one-time 19:00 alarm that is saved at 23:00 for the next day', async () => {
+    const app = await launchAlarmApp({ now: '2027-01-10T23:00', alarms: [] });
+
+    await app.state.saveAlarm(buildDraft({ repeat: 'once', hour: 19 }));
+
+    expect(listFiringTimes(app.device)).toEqual(['2027-01-11T18:00:00Z']);
+  });
+
   it('replaces the trigger of an edited alarm', async () => {
     const app = await launchAlarmApp({
       now: '2027-01-10T23:00',
@@ -85,7 +93,7 @@ describe('saveAlarm', () => {
 });
 
 describe('a scheduling failure', () => {
-  async function failEdit() {
+  async function saveUnschedulableEdit() {
     const app = await launchAlarmApp();
     app.scheduler.isSchedulingFailing = true;
     const outcome = await app.state.saveAlarm(buildDraft({ hour: 9 }));
@@ -94,20 +102,20 @@ describe('a scheduling failure', () => {
   }
 
   it('saves the edit disabled', async () => {
-    const { app, outcome } = await failEdit();
+    const { app, outcome } = await saveUnschedulableEdit();
 
     expect(outcome).toEqual({ status: 'schedulingFailed' });
     expect(app.state.alarms).toMatchObject([{ hour: 9, enabled: false }]);
   });
 
   it('cancels the trigger of the old time', async () => {
-    const { app } = await failEdit();
+    const { app } = await saveUnschedulableEdit();
 
     expect(listFiringTimes(app.device)).toEqual([]);
   });
 
   it('leaves a notice that survives a restart', async () => {
-    const { app } = await failEdit();
+    const { app } = await saveUnschedulableEdit();
 
     await app.restartApp();
 
@@ -115,7 +123,7 @@ describe('a scheduling failure', () => {
   });
 
   it('loses its notice once the alarm is enabled', async () => {
-    const { app } = await failEdit();
+    const { app } = await saveUnschedulableEdit();
 
     await app.state.setAlarmEnabled('alarm-1', true);
 
@@ -178,6 +186,7 @@ describe('after a lock-screen stop', () => {
     ['a deletion', (state: AlarmsSlice) => state.deleteAlarm('alarm-1')],
   ])('rejects %s', async (_title, changeAlarm) => {
     const app = await launchRingingApp();
+    await app.advanceTimeTo('2027-01-11T07:00:10');
     await app.stopFromLockScreen();
     await app.restartApp('2027-01-11T07:00:30');
 

@@ -2,11 +2,9 @@ import { type AlarmApp, launchAlarmApp, launchRingingApp } from '@/test/AlarmApp
 import { ALARM_CONFIGURATIONS, listFiringTimes } from '@/test/alarmDevice';
 import { findInvariantViolations } from '@/test/alarmInvariants';
 import { buildAlarm, buildDraft, getAlarmPlayback } from '@/test/alarms';
-import { forEachFault, getSchedulerTarget, getStorageTarget } from '@/test/faultInjection';
+import { FAULT_KINDS, forEachFault, getSchedulerTarget, getStorageTarget } from '@/test/faultInjection';
 
 import type { AlarmOutcome } from '../AlarmsSlice';
-
-const FAULT_KINDS = ['failure', 'outage', 'restart'] as const;
 
 // Both platforms make the same scheduler calls in notification mode.
 const CASES = ALARM_CONFIGURATIONS.filter(

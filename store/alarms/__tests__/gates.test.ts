@@ -46,7 +46,7 @@ describe('the free tier', () => {
     expect(await app.state.saveAlarm(buildDraft(choice))).toEqual({ status: 'featureLocked', feature });
   });
 
-  it('keeps the lapsed choices of an edited alarm', async () => {
+  it('keeps the expired choices of an edited alarm', async () => {
     const choices = { avatarId: 5, ringtoneId: 3, twoHand: true };
     const app = await launchAlarmApp({ alarms: [buildAlarm(choices)] });
 
@@ -55,7 +55,7 @@ describe('the free tier', () => {
     expect(app.state.alarms).toMatchObject([{ ...choices, hour: 9 }]);
   });
 
-  it('rings with the defaults in place of lapsed choices', async () => {
+  it('rings with the defaults in place of expired choices', async () => {
     const app = await launchRingingApp({
       alarms: [buildAlarm({ avatarId: 5, ringtoneId: 3, twoHand: true })],
     });

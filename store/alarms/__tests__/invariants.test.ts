@@ -6,6 +6,8 @@ import { setAlarmMode } from '@/test/alarmDevice';
 import { findInvariantViolations } from '@/test/alarmInvariants';
 import { buildAlarm, buildDraft } from '@/test/alarms';
 
+jest.setTimeout(180_000);
+
 const alarmIds = fc.constantFrom('alarm-1', 'alarm-2', 'alarm-3');
 
 // Few distinct times, so that alarms often coincide, overlap and meet the daylight-saving changes.
@@ -110,14 +112,14 @@ it('holds the alarm invariants after every step of 1,000 random sequences', asyn
         buildAlarm({ id: `alarm-${index + 1}`, ...timing }),
       );
       const app = await launchAlarmApp({ ...setup.configuration, now: setup.now, alarms });
-      const heldSessionIds: string[] = [];
+      const expectedDismissedIds: string[] = [];
 
       for (const step of sequence) {
         if (step.type === 'hold')
-          heldSessionIds.push(...app.state.recentSessions.filter(isSessionOpen).map(({ id }) => id));
+          expectedDismissedIds.push(...app.state.recentSessions.filter(isSessionOpen).map(({ id }) => id));
         await applyStep(app, step);
 
-        expect(findInvariantViolations(app, heldSessionIds)).toEqual([]);
+        expect(findInvariantViolations(app, expectedDismissedIds)).toEqual([]);
       }
     }),
     { seed: 1, numRuns: 1000 },

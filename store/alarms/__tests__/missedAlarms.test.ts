@@ -7,7 +7,11 @@ import { selectMissedSessions } from '../selectors';
 
 describe.each(ALARM_CONFIGURATIONS)('a phone that was off, on $platform in $mode mode', (configuration) => {
   it('records one missed session over two launches', async () => {
-    const app = await launchAlarmApp({ ...configuration, alarms: [buildAlarm({ label: 'Gym' })] });
+    const app = await launchAlarmApp({
+      ...configuration,
+      alarms: [buildAlarm({ label: 'Gym' })],
+      now: '2027-01-11T06:30',
+    });
 
     await app.restartPhone('2027-01-11T09:00');
     await app.restartApp();
@@ -20,8 +24,15 @@ describe.each(ALARM_CONFIGURATIONS)('a phone that was off, on $platform in $mode
 
     await app.restartPhone('2027-01-11T09:00');
 
-    expect(getAlarmPlayback(app.device)).toBeNull();
     expect(listFiringTimes(app.device)[0]).toBe('2027-01-12T06:00:00Z');
+  });
+
+  it('does not ring two hours late', async () => {
+    const app = await launchAlarmApp(configuration);
+
+    await app.restartPhone('2027-01-11T09:00');
+
+    expect(getAlarmPlayback(app.device)).toBeNull();
   });
 
   it.each([

@@ -3,7 +3,7 @@ import type { FakeServices } from '@/dev/FakeServices';
 import { toDateRanges } from '@/domain/photos/dateRanges';
 import { listFilePaths, listPhotoDates } from '@/domain/photos/wakePhoto';
 import { createDevice, launchStore } from '@/test/device';
-import { type FaultKind, forEachFault, getStorageTarget } from '@/test/faultInjection';
+import { FAULT_KINDS, type FaultKind, forEachFault, getStorageTarget } from '@/test/faultInjection';
 import { buildNewPhoto, listStoredFilePaths, listStoredPhotos, seedPhotos } from '@/test/photos';
 
 import type { AppState } from '../../AppState';
@@ -24,19 +24,19 @@ const ACTIONS = [
     name: 'adding a photo',
     runAction: (state: AppState) => state.addPhoto(NEW_PHOTO),
     keptPhotos: PHOTOS,
-    finalCount: 5,
+    expectedCount: 5,
   },
   {
     name: 'deleting a photo',
     runAction: (state: AppState) => state.deletePhoto(PHOTOS[0]),
     keptPhotos: PHOTOS.slice(1),
-    finalCount: 3,
+    expectedCount: 3,
   },
   {
     name: 'erasing all photos',
     runAction: (state: AppState) => state.eraseAllPhotos(),
     keptPhotos: [],
-    finalCount: 0,
+    expectedCount: 0,
   },
 ];
 
@@ -69,7 +69,7 @@ function checkEachFault(
   });
 }
 
-describe.each(['failure', 'outage', 'restart'] as const)('after one %s at any call', (kind) => {
+describe.each(FAULT_KINDS)('after one %s at any call', (kind) => {
   it.each(ACTIONS)('of $name, the files are exactly those of the records', ({ runAction }) =>
     checkEachFault(kind, runAction, ({ device }) => {
       expect(listStoredFilePaths(device)).toEqual(listStoredPhotos(device).flatMap(listFilePaths).sort());
@@ -91,15 +91,15 @@ describe.each(['failure', 'outage', 'restart'] as const)('after one %s at any ca
   );
 });
 
-describe.each(ACTIONS)('$name', ({ runAction, finalCount }) => {
+describe.each(ACTIONS)('$name', ({ runAction, expectedCount }) => {
   it('completes despite one failed call', () =>
     checkEachFault('failure', runAction, ({ device }) => {
-      expect(listStoredPhotos(device)).toHaveLength(finalCount);
+      expect(listStoredPhotos(device)).toHaveLength(expectedCount);
     }));
 
   it('reports success during an outage only if the change survives a restart', () =>
     checkEachFault('outage', runAction, ({ device, result }) => {
-      expect(listStoredPhotos(device).length === finalCount).toBe(Boolean(result));
+      expect(listStoredPhotos(device).length === expectedCount).toBe(Boolean(result));
     }));
 
   it('tells the user exactly when an outage makes it fail', () =>

@@ -1,11 +1,12 @@
 import { launchAlarmApp, launchRingingApp } from '@/test/AlarmApp';
 import { ALARM_CONFIGURATIONS, listFiringTimes } from '@/test/alarmDevice';
 import { buildAlarm, buildAlarms, getAlarmPlayback } from '@/test/alarms';
+import { createPendingPromise } from '@/test/faultInjection';
 
 describe.each(ALARM_CONFIGURATIONS)('a dismissal on $platform in $mode mode', (configuration) => {
   it('stops the sound while storage is unresponsive', async () => {
     const app = await launchRingingApp(configuration);
-    jest.spyOn(app.device.storage, 'getItem').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(app.device.storage, 'getItem').mockImplementation(createPendingPromise);
 
     void app.completeHold();
     await jest.advanceTimersByTimeAsync(0);
@@ -90,7 +91,7 @@ describe('the wake result', () => {
   it('stays on screen until the app is behind the lock screen', async () => {
     const app = await launchRingingApp();
     await app.completeHold();
-    jest.spyOn(app.device.lockScreen, 'setShowWhenLocked').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(app.device.lockScreen, 'setShowWhenLocked').mockImplementation(createPendingPromise);
 
     void app.state.closeWakeResult();
     await jest.advanceTimersByTimeAsync(0);
@@ -140,6 +141,14 @@ describe('overlapping alarms', () => {
     expect(app.countPhotos()).toBe(1);
   });
 
+  it('in one minute take the stricter challenge, although they share a trigger', async () => {
+    const alarms = [buildAlarm(), buildAlarm({ id: 'alarm-2', twoHand: true })];
+
+    const app = await launchRingingApp({ alarms, plan: 'lifetimeSvip', platform: 'ios' });
+
+    expect(app.state.ringing).toMatchObject({ twoHand: true });
+  });
+
   it('both stay open for as long as their shared trigger rings', async () => {
     const app = await launchAlarmApp({ alarms: buildAlarms(2, { minute: 0 }) });
 
@@ -150,18 +159,25 @@ describe('overlapping alarms', () => {
 });
 
 describe('the emergency stop', () => {
-  it('records the session as missed, with no photo', async () => {
+  it('records the session as missed', async () => {
     const app = await launchRingingApp();
 
     await app.state.abandonRinging();
 
     expect(app.listSessionStates()).toEqual(['missed']);
+  });
+
+  it('saves no photo', async () => {
+    const app = await launchRingingApp();
+
+    await app.state.abandonRinging();
+
     expect(app.countPhotos()).toBe(0);
   });
 
   it('keeps Ringing on screen until the app is behind the lock screen', async () => {
     const app = await launchRingingApp();
-    jest.spyOn(app.device.lockScreen, 'setShowWhenLocked').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(app.device.lockScreen, 'setShowWhenLocked').mockImplementation(createPendingPromise);
 
     void app.state.abandonRinging();
     await jest.advanceTimersByTimeAsync(0);
