@@ -7,8 +7,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { ExportHost } from '@/components/album/ExportHost';
 import { CrashMessage } from '@/components/CrashMessage';
 import { ToastHost } from '@/components/ToastHost';
+import { DialogHost } from '@/components/ui/DialogHost';
 import { DARK_THEME, LIGHT_THEME } from '@/constants/themes';
 import { AppContext } from '@/hooks/AppContext';
 import { useAppFonts } from '@/hooks/useAppFonts';
@@ -43,7 +45,11 @@ export function App({ services }: AppProps): ReactElement | null {
         <PaperProvider theme={theme}>
           <StatusBar style="auto" />
           <ErrorBoundary FallbackComponent={CrashMessage}>
-            <RootNavigator />
+            <DialogHost>
+              <ExportHost>
+                <RootNavigator />
+              </ExportHost>
+            </DialogHost>
           </ErrorBoundary>
           <ToastHost />
         </PaperProvider>

@@ -1,5 +1,6 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactElement, useRef, useState } from 'react';
-import { Keyboard, type ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, type ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { DeleteAlarmDialog } from '@/components/alarms/DeleteAlarmDialog';
@@ -18,8 +19,8 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SPACING } from '@/constants/layout';
 import { findDraftErrors } from '@/domain/alarms/draft';
 import type { ClockTime } from '@/domain/clockTime';
-import { useAlarmActions } from '@/hooks/useAlarmActions';
-import { useAlarmEditor } from '@/hooks/useAlarmEditor';
+import { useAlarmActions } from '@/hooks/alarms/useAlarmActions';
+import { useAlarmEditor } from '@/hooks/alarms/useAlarmEditor';
 
 import type { RootScreenProps } from './navigation/routes';
 
@@ -56,6 +57,12 @@ export function AlarmEditorScreen({ navigation, route }: RootScreenProps<'AlarmE
     });
   }
 
+  function showInvalidField(name: FieldName): void {
+    scrollToField(name);
+    void notificationAsync(NotificationFeedbackType.Error);
+    AccessibilityInfo.announceForAccessibility(`Not saved yet. Check the ${name}.`);
+  }
+
   function handleTimeChange(time: ClockTime): void {
     closeDialog();
     updateDraft(time);
@@ -63,7 +70,7 @@ export function AlarmEditorScreen({ navigation, route }: RootScreenProps<'AlarmE
 
   async function handleSave(): Promise<void> {
     const { status } = await saveAlarm(draft);
-    if (status === 'invalid') scrollToField(errors.days ? 'days' : 'label');
+    if (status === 'invalid') showInvalidField(errors.days ? 'days' : 'label');
     if (status === 'saved' || status === 'schedulingFailed') closeEditor();
   }
 
@@ -106,7 +113,7 @@ export function AlarmEditorScreen({ navigation, route }: RootScreenProps<'AlarmE
       <PaidChoiceFields draft={draft} onChange={updateDraft} />
 
       {dialog === 'time' && (
-        <Dialog title="Wake me at" onDismiss={closeDialog}>
+        <Dialog onDismiss={closeDialog}>
           <TimePickerForm initialTime={draft} onConfirm={handleTimeChange} onCancel={closeDialog} />
         </Dialog>
       )}

@@ -1,15 +1,15 @@
 import { type ReactElement, useEffect } from 'react';
 
+import { SaveToAlbumButton } from '@/components/album/SaveToAlbumButton';
 import { Collage } from '@/components/collage/Collage';
 import { CollagePreview } from '@/components/collage/CollagePreview';
-import { SaveToAlbumButton } from '@/components/photos/SaveToAlbumButton';
 import { Button } from '@/components/ui/Button';
 import { SceneMessage } from '@/components/ui/SceneMessage';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { formatLocalDate } from '@/domain/photos/photoText';
+import { useMonthPhotos } from '@/hooks/photos/useMonthPhotos';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useMonthPhotos } from '@/hooks/useMonthPhotos';
 import { selectFeatureAccess } from '@/store/membershipSlice';
 
 import type { RootScreenProps } from './navigation/routes';

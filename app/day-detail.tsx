@@ -1,21 +1,21 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { SavePhotoButton } from '@/components/album/SavePhotoButton';
 import { DeletePhotoButton } from '@/components/photos/DeletePhotoButton';
 import { PhotoPager } from '@/components/photos/PhotoPager';
-import { SavePhotoButton } from '@/components/photos/SavePhotoButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { toMonth } from '@/domain/localDate';
 import { formatLocalDate } from '@/domain/photos/photoText';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
-import { useMonthPhotos } from '@/hooks/useMonthPhotos';
+import { useIsNarrowPhone } from '@/hooks/layout/useIsNarrowPhone';
+import { useMonthPhotos } from '@/hooks/photos/useMonthPhotos';
 
 import type { RootScreenProps } from './navigation/routes';
 
 export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetail'>): ReactElement | null {
   const { date } = route.params;
-  const isSmallPhone = useIsSmallPhone();
+  const isNarrowPhone = useIsNarrowPhone();
   const photos = useMonthPhotos(toMonth(date))?.filter((photo) => photo.date === date);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [missingPhotoId, setMissingPhotoId] = useState<string | null>(null);
@@ -35,7 +35,7 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
     <Screen
       header={
         <ScreenHeader
-          title={formatLocalDate(date, isSmallPhone ? 'EEE d MMM' : 'EEE d MMMM')}
+          title={formatLocalDate(date, isNarrowPhone ? 'EEE d MMM' : 'EEE d MMMM')}
           onExit={() => navigation.goBack()}
           action={<DeletePhotoButton photo={photo} />}
         />

@@ -10,9 +10,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { type Frame, FRAME_SIZE, getFrame } from '@/constants/frames';
 import { SPACING } from '@/constants/layout';
 import { formatCaption } from '@/domain/photos/photoText';
+import { useFittedWidth } from '@/hooks/layout/useFittedWidth';
+import { useMonthPhotos } from '@/hooks/photos/useMonthPhotos';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useFittedWidth } from '@/hooks/useFittedWidth';
-import { useMonthPhotos } from '@/hooks/useMonthPhotos';
 import { selectFeatureAccess } from '@/store/membershipSlice';
 import { selectActiveFrameId, selectLatestPhotoMonth } from '@/store/photos/selectors';
 
@@ -40,7 +40,7 @@ export function FrameChooserScreen({ navigation }: RootScreenProps<'FrameChooser
       navigation.navigate('Membership', { feature: 'frames' });
     } else {
       void chooseFrame(frame.id);
-      if (frame.id !== null) showToast('success', `Your next photo gets the ${frame.name} frame.`);
+      if (frame.id !== null) showToast('success', `${frame.name} is your frame now.`);
       navigation.goBack();
     }
   }

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { type ScrollViewProps, SectionList, StyleSheet } from 'react-native';
 
 import { LicenseRow } from '@/components/settings/LicenseRow';
 import { AppText } from '@/components/ui/AppText';
@@ -18,12 +18,10 @@ export function LicensesScreen({ navigation }: RootScreenProps<'Licenses'>): Rea
     setExpandedByName({ ...expandedByName, [name]: !expandedByName[name] });
   }
 
-  return (
-    <Screen
-      isScrollable={false}
-      header={<ScreenHeader title="Licences" onExit={() => navigation.goBack()} />}
-    >
+  function renderList(scrollProps: ScrollViewProps): ReactElement {
+    return (
       <SectionList
+        {...scrollProps}
         sections={loadLicenseSections()}
         extraData={expandedByName}
         keyExtractor={({ name }) => name}
@@ -50,7 +48,14 @@ export function LicensesScreen({ navigation }: RootScreenProps<'Licenses'>): Rea
           />
         )}
       />
-    </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Licences" onExit={() => navigation.goBack()} />}
+      renderScrollView={renderList}
+    />
   );
 }
 

@@ -3,22 +3,22 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactElement, useEffect } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Confetti } from '@/components/photos/Confetti';
+import { SavePhotoButton } from '@/components/album/SavePhotoButton';
 import { PhotoDrop } from '@/components/photos/PhotoDrop';
-import { SavePhotoButton } from '@/components/photos/SavePhotoButton';
 import { StreakSummary } from '@/components/photos/StreakSummary';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Confetti } from '@/components/ui/Confetti';
 import { Scene } from '@/components/ui/Scene';
 import { SceneMessage } from '@/components/ui/SceneMessage';
 import { Screen } from '@/components/ui/Screen';
 import { FRAME_SIZE } from '@/constants/frames';
 import { SPACING } from '@/constants/layout';
+import { useFittedWidth } from '@/hooks/layout/useFittedWidth';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useColors } from '@/hooks/useColors';
-import { useFittedWidth } from '@/hooks/useFittedWidth';
 
 const TITLE = "You're up!";
 /** The title, the streak and the two buttons, in points. */
@@ -67,7 +67,7 @@ export function PhotoResultScreen(): ReactElement {
         </AppText>
         {photo ? (
           <View style={styles.result}>
-            <PhotoDrop photo={photo} width={frameWidth} />
+            <PhotoDrop photo={photo} reservedHeight={RESERVED_HEIGHT} />
             <StreakSummary />
           </View>
         ) : (

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { PracticeAttempt } from '@/components/practice/PracticeAttempt';
 import { PracticeSuccess } from '@/components/practice/PracticeSuccess';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useMembershipOffer } from '@/hooks/useMembershipOffer';
 import { selectFeatureAccess } from '@/store/membershipSlice';
 
 import type { RootScreenProps } from './navigation/routes';
@@ -10,12 +11,12 @@ import type { RootScreenProps } from './navigation/routes';
 export function PracticeScreen({ navigation, route }: RootScreenProps<'Practice'>): ReactElement {
   const isTwoHandLocked = useAppStore((state) => !selectFeatureAccess(state).twoHand);
   const updateSettings = useAppStore((state) => state.updateSettings);
+  const offerMembership = useMembershipOffer();
   const [isComplete, setIsComplete] = useState(false);
   const isTwoHand = !isTwoHandLocked && route.params?.twoHand === true;
 
   function toggleTwoHand(): void {
-    if (isTwoHandLocked) navigation.navigate('Membership', { feature: 'twoHand' });
-    else navigation.setParams({ twoHand: !isTwoHand });
+    navigation.setParams({ twoHand: !isTwoHand });
   }
 
   async function completePractice(): Promise<void> {
@@ -37,7 +38,7 @@ export function PracticeScreen({ navigation, route }: RootScreenProps<'Practice'
     <PracticeAttempt
       isTwoHand={isTwoHand}
       isTwoHandLocked={isTwoHandLocked}
-      onToggleTwoHand={toggleTwoHand}
+      onToggleTwoHand={isTwoHandLocked ? () => offerMembership('twoHand', toggleTwoHand) : toggleTwoHand}
       onComplete={completePractice}
       onClose={() => navigation.goBack()}
     />

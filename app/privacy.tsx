@@ -27,7 +27,7 @@ const STATEMENTS: readonly { icon: IconName; title: string; text: string }[] = [
   {
     icon: 'happy-outline',
     title: 'Your face is only numbers',
-    text: 'Enrolling keeps no picture, just numbers that describe your face.',
+    text: 'Enrolling keeps no photo, just numbers that describe your face.',
   },
   {
     icon: 'lock-open-outline',

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TINTS } from '@/constants/colors';
-import { SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useColors } from '@/hooks/useColors';
@@ -12,13 +12,17 @@ import { useColors } from '@/hooks/useColors';
 import { AppText } from './ui/AppText';
 import { Icon } from './ui/Icon';
 import { getRaisedStyle } from './ui/outlineStyles';
+import { Touchable } from './ui/Touchable';
 
 const TOAST_STYLES = {
   success: { icon: 'checkmark-circle', tint: TINTS.green, durationMs: 3_000 },
   error: { icon: 'alert-circle', tint: TINTS.peach, durationMs: 7_000 },
 } as const;
 
-/** Shows the store's toast at the top of the screen, clear of the pinned buttons. Touches pass through it. */
+/** Clears the tallest header, which is Home's, in points. */
+const TOP_OFFSET = 80;
+
+/** Shows the store's toast below the header, clear of the pinned buttons. A tap dismisses it. */
 export function ToastHost(): ReactElement | null {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -30,32 +34,36 @@ export function ToastHost(): ReactElement | null {
 
   const { icon, tint, durationMs } = TOAST_STYLES[toast.kind];
   return (
-    <View style={[styles.overlay, { top: insets.top }]}>
-      <Snackbar
-        key={toast.message}
-        visible
-        duration={durationMs}
-        onDismiss={hideToast}
-        elevation={0}
-        accessibilityLiveRegion="none"
-        wrapperStyle={styles.wrapper}
-        style={[styles.toast, getRaisedStyle(colors), { backgroundColor: tint }]}
-      >
-        <View style={styles.content}>
-          <Icon name={icon} color="onPrimary" />
-          <AppText variant="detailBold" color="onPrimary" style={styles.message}>
-            {toast.message}
-          </AppText>
-        </View>
-      </Snackbar>
-    </View>
+    <Snackbar
+      key={toast.message}
+      visible
+      duration={durationMs}
+      onDismiss={hideToast}
+      elevation={0}
+      accessibilityLiveRegion="none"
+      wrapperStyle={{ top: insets.top + TOP_OFFSET, bottom: 'auto' }}
+      style={[styles.toast, getRaisedStyle(colors), { backgroundColor: tint }]}
+    >
+      <Touchable accessibilityHint="Dismisses this message" onPress={hideToast} style={styles.content}>
+        <Icon name={icon} color="onPrimary" />
+        <AppText variant="detailBold" color="onPrimary" style={styles.message}>
+          {toast.message}
+        </AppText>
+      </Touchable>
+    </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  wrapper: { top: 0 },
-  toast: { borderRadius: 18, marginHorizontal: SPACING.lg },
-  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  toast: { borderRadius: 18, marginHorizontal: SPACING.page },
+  content: {
+    minHeight: MIN_TOUCH_SIZE,
+    // Extends the touch target into the snackbar's own margin.
+    marginVertical: -SPACING.md,
+    paddingVertical: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   message: { flex: 1 },
 });

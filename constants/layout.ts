@@ -16,6 +16,8 @@ export const CORNERS = {
   cardMirrored: createCorners(18, 24, 17, 26),
   control: createCorners(20, 16, 21, 15),
   tile: createCorners(11, 9, 12, 9),
+  /** Clips content inside a tile's outline. iOS draws a view's children over its uneven border. */
+  tileContent: createCorners(9, 7, 10, 7),
 };
 
 export interface Corners {

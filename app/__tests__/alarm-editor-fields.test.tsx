@@ -1,14 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
+import type { FakeServices } from '@/dev/FakeServices';
 import { listStoredAlarms, openEditor, performAccessibilityAction, typeText } from '@/test/alarmScreens';
 import { seedPlan } from '@/test/membership';
 import { changeDevice, pressControl } from '@/test/renderApp';
 
 describe('time', () => {
-  it('saves a typed 12 AM as midnight', async () => {
-    const device = await openEditor(({ localization }) => (localization.formats.uses24HourClock = false));
+  async function openTimeKeypad(prepareDevice?: (device: FakeServices) => void) {
+    const device = await openEditor(prepareDevice);
     await pressControl(/^Time, /);
     await pressControl('Type the time');
+    return device;
+  }
+
+  it('saves a typed 12 AM as midnight', async () => {
+    const device = await openTimeKeypad(({ localization }) => (localization.formats.uses24HourClock = false));
 
     await typeText('Hour', '12');
     await pressControl('Set time');
@@ -18,14 +24,18 @@ describe('time', () => {
   });
 
   it('refuses minute 61 with a message', async () => {
-    await openEditor();
-    await pressControl(/^Time, /);
-    await pressControl('Type the time');
+    await openTimeKeypad();
 
     await typeText('Minute', '61');
 
     expect(screen.getByText('Enter minutes from 0 to 59.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Set time')).toBeDisabled();
+  });
+
+  it('starts the focused field empty, with its value as the placeholder', async () => {
+    await openTimeKeypad();
+
+    expect(screen.getByPlaceholderText('07')).toHaveDisplayValue('');
   });
 
   it('adjusts the time through accessibility actions', async () => {
@@ -56,10 +66,18 @@ describe('repeat', () => {
     expect(listStoredAlarms(device)).toMatchObject([{ days: [4], nextDueLocal: '2027-01-14T07:00' }]);
   });
 
+  it('reports the pressed chip as checked', async () => {
+    await openEditor();
+
+    await pressControl('Weekdays', 'radio');
+
+    expect(screen.getByRole('radio', { name: 'Weekdays' })).toBeChecked();
+  });
+
   it('refuses a custom repeat with no days', async () => {
     const device = await openEditor();
 
-    await pressControl('Custom');
+    await pressControl('Custom', 'radio');
     await pressControl('Save');
 
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
@@ -115,6 +133,16 @@ describe('paid choices', () => {
     await pressControl(name, role);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('selects a locked choice once a purchase has unlocked it', async () => {
+    await openEditor();
+    await pressControl('Chef panda, locked', 'radio');
+
+    await pressControl(/^Buy/);
+    await pressControl('Done');
+
+    expect(screen.getByRole('radio', { name: 'Chef panda' })).toBeChecked();
   });
 
   it('saves the choices of an SVIP member', async () => {

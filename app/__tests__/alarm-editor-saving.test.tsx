@@ -12,13 +12,21 @@ function openSavedAlarm() {
 }
 
 describe('saving', () => {
-  it('reschedules an edited alarm and says when it rings', async () => {
+  it('reschedules an edited alarm', async () => {
     const device = await openSavedAlarm();
 
-    await pressControl('Weekends');
+    await pressControl('Weekends', 'radio');
     await pressControl('Save');
 
     expect(listFiringTimes(device)).toEqual(['2027-01-16T06:00:00Z']);
+  });
+
+  it('says when the saved alarm rings', async () => {
+    await openSavedAlarm();
+
+    await pressControl('Weekends', 'radio');
+    await pressControl('Save');
+
     expect(screen.getByText('Alarm set. Rings on Saturday, in 5 days 1 h.')).toBeOnTheScreen();
   });
 
@@ -66,7 +74,7 @@ describe('saving', () => {
     const device = await openSavedAlarm();
     jest.spyOn(device.scheduler, 'cancel').mockRejectedValue(new Error('Cancellation failed'));
 
-    await pressControl('Weekends');
+    await pressControl('Weekends', 'radio');
     await pressControl('Save');
 
     expect(screen.getByText(/may still ring/)).toBeOnTheScreen();
@@ -90,6 +98,15 @@ describe('leaving', () => {
     await pressAndroidBack();
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('hides the editor from screen readers while it asks', async () => {
+    await openEditor();
+    await typeText('Label', 'Swim');
+
+    await pressControl('Cancel');
+
+    expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
   });
 
   it('keeps the draft if the user declines to discard it', async () => {

@@ -46,7 +46,7 @@ describe('Calendar', () => {
     await pressControl('Delete photo');
     await pressControl('Delete');
 
-    expect(within(screen.getByLabelText('Sunday 10 January')).queryByTestId(/^photo:/)).toBeNull();
+    expect(within(screen.getByLabelText('Sunday 10 January')).queryByTestId(/^photo:/)).not.toBeOnTheScreen();
     expect(screen.getByLabelText('1 day streak')).toBeOnTheScreen();
   });
 
@@ -135,6 +135,20 @@ describe('Day Detail', () => {
     await pressControl('Keep it');
 
     expect(listStoredPhotos(device)).toEqual([MORNING_PHOTO]);
+  });
+
+  it('deletes one photo after a double tap', async () => {
+    const device = await openSunday([MORNING_PHOTO, AFTERNOON_PHOTO]);
+    await pressControl('Delete photo');
+    const deleteButton = screen.getByLabelText('Delete');
+
+    // One batch, so that the dialog is still open for the second press.
+    await changeDevice(() => {
+      fireEvent.press(deleteButton);
+      fireEvent.press(deleteButton);
+    });
+
+    expect(listStoredPhotos(device)).toEqual([AFTERNOON_PHOTO]);
   });
 
   it('shows the remaining photo after the last page is deleted', async () => {

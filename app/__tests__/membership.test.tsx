@@ -121,7 +121,7 @@ describe('a transaction', () => {
     await pressControl(/^Buy/);
 
     expect(screen.getByRole('button', { name: /^Buy/ })).toBeEnabled();
-    expect(screen.queryByText('OK')).toBeNull();
+    expect(screen.queryByText('OK')).not.toBeOnTheScreen();
   });
 
   it('shows progress and disables the buttons while the store is slow', async () => {

@@ -76,14 +76,25 @@ describe('a completed hold', () => {
 });
 
 describe('two-hand rehearsal', () => {
-  it('needs both hands', async () => {
+  async function openTwoHandPractice() {
     const device = await openPractice((newDevice) => seedPlan(newDevice, 'lifetimeSvip'));
     await pressControl('Try two hands');
+    return device;
+  }
+
+  it('asks for the other hand after one V-sign', async () => {
+    const device = await openTwoHandPractice();
 
     await holdVSign(device, 'oneVSign');
+
     expect(screen.getByText('Now a V with your other hand too')).toBeOnTheScreen();
+  });
+
+  it('completes with two V-signs', async () => {
+    const device = await openTwoHandPractice();
 
     await holdVSign(device, 'twoVSigns');
+
     expect(screen.getByText("You've got it!")).toBeOnTheScreen();
   });
 

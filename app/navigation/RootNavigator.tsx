@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useAppStore } from '@/hooks/useAppStore';
 import { useColors } from '@/hooks/useColors';
@@ -27,6 +28,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** A native modal would cover dialogs and toasts, so these screens are pushed and only look modal. */
 const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+/** From iOS 26 a swipe right anywhere goes back, which would compete with the swipe to the previous page. */
+const PAGER_OPTIONS = { fullScreenGestureEnabled: false };
 
 function selectFlow(state: AppState): Flow {
   if (state.ringing) return 'ringing';
@@ -41,7 +44,10 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ blur: () => Keyboard.dismiss() }}
+      >
         <Stack.Group screenOptions={{ animation: 'none' }}>
           {flow === 'ringing' && <Stack.Screen name="Ringing" component={RingingScreen} />}
           {flow === 'photoResult' && <Stack.Screen name="PhotoResult" component={PhotoResultScreen} />}
@@ -51,7 +57,7 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
             <Stack.Screen name="FaceEnrolment" component={FaceEnrolmentScreen} />
-            <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+            <Stack.Screen name="DayDetail" component={DayDetailScreen} options={PAGER_OPTIONS} />
             <Stack.Screen name="Collage" component={CollageScreen} />
             <Stack.Screen name="FrameChooser" component={FrameChooserScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -8,6 +8,7 @@ import { PermissionStep } from '@/components/onboarding/PermissionStep';
 import { PERMISSION_STEPS } from '@/components/onboarding/permissionSteps';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAppStore } from '@/hooks/useAppStore';
+import { selectIsFaceEnrolled } from '@/store/faceSlice';
 import type { Settings } from '@/store/settingsSlice';
 
 const STEP_ORDER: readonly Settings['onboardingStep'][] = [
@@ -18,6 +19,7 @@ const STEP_ORDER: readonly Settings['onboardingStep'][] = [
 
 export function OnboardingScreen(): ReactElement {
   const stepName = useAppStore((state) => state.settings.onboardingStep);
+  const isFaceEnrolled = useAppStore(selectIsFaceEnrolled);
   const updateSettings = useAppStore((state) => state.updateSettings);
   const stepIndex = STEP_ORDER.indexOf(stepName);
 
@@ -35,7 +37,14 @@ export function OnboardingScreen(): ReactElement {
     if (permissionStep)
       return <PermissionStep step={permissionStep} onBack={openPreviousStep} onNext={openNextStep} />;
     if (stepName === 'intro') return <IntroStep onNext={openNextStep} />;
-    return <FaceEnrolment onBack={openPreviousStep} onSkip={openNextStep} onComplete={openNextStep} />;
+    return (
+      <FaceEnrolment
+        isInitiallySaved={isFaceEnrolled}
+        onBack={openPreviousStep}
+        onSkip={openNextStep}
+        onComplete={openNextStep}
+      />
+    );
   }
 
   useAndroidBack(stepIndex > 0 ? openPreviousStep : null);

@@ -4,20 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { CollageButton } from '@/components/calendar/CollageButton';
 import { MonthView } from '@/components/calendar/MonthView';
 import { StatisticCard } from '@/components/calendar/StatisticCard';
-import { PageStepper } from '@/components/photos/PageStepper';
-import { SwipeArea } from '@/components/photos/SwipeArea';
 import { AppText } from '@/components/ui/AppText';
+import { PageStepper } from '@/components/ui/PageStepper';
 import { Screen } from '@/components/ui/Screen';
+import { SwipeArea } from '@/components/ui/SwipeArea';
 import { TextButton } from '@/components/ui/TextButton';
 import { TINTS } from '@/constants/colors';
 import { CORNERS, MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { toMonth } from '@/domain/localDate';
 import { addLocalMonths } from '@/domain/photos/calendar';
 import { formatLocalDate } from '@/domain/photos/photoText';
+import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
+import { useMonthPhotos } from '@/hooks/photos/useMonthPhotos';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
-import { useMonthPhotos } from '@/hooks/useMonthPhotos';
 import { selectLatestPhotoMonth, selectStreak, selectToday } from '@/store/photos/selectors';
 
 export function CalendarScreen(): ReactElement {
@@ -62,7 +62,7 @@ export function CalendarScreen(): ReactElement {
         />
         <StatisticCard
           value={currentMonthPhotos?.length}
-          label="this month"
+          label={month === currentMonth ? 'this month' : `in ${formatLocalDate(currentMonth, 'MMMM')}`}
           icon="sunny"
           iconColor="successText"
           tint={TINTS.green}

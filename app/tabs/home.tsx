@@ -6,35 +6,39 @@ import { HomeHeader } from '@/components/home/HomeHeader';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
-import { useAlarmActions } from '@/hooks/useAlarmActions';
-import { useEditorRestoration } from '@/hooks/useAlarmEditor';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
+import { useAlarmActions } from '@/hooks/alarms/useAlarmActions';
+import { useEditorRestoration } from '@/hooks/alarms/useAlarmEditor';
+import { useIsNarrowPhone } from '@/hooks/layout/useIsNarrowPhone';
 
 import type { TabScreenProps } from '../navigation/routes';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { addAlarm } = useAlarmActions();
-  const isSmallPhone = useIsSmallPhone();
+  const isNarrowPhone = useIsNarrowPhone();
   useEditorRestoration();
 
   return (
     <Screen
-      isScrollable={false}
+      renderScrollView={(scrollProps) => <AlarmList header={<HomeHeader />} scrollProps={scrollProps} />}
       footer={
         <View style={styles.actions}>
           <Button
             variant="secondary"
-            icon={isSmallPhone ? undefined : 'camera-outline'}
+            icon={isNarrowPhone ? undefined : 'camera-outline'}
             label="Practice"
             onPress={() => navigation.navigate('Practice')}
             style={styles.practice}
           />
-          <Button icon="add" label="Add alarm" onPress={addAlarm} style={styles.add} />
+          <Button
+            icon="add"
+            label={isNarrowPhone ? 'Add' : 'Add alarm'}
+            accessibleName="Add alarm"
+            onPress={addAlarm}
+            style={styles.add}
+          />
         </View>
       }
-    >
-      <AlarmList header={<HomeHeader />} />
-    </Screen>
+    />
   );
 }
 

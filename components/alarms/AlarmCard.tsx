@@ -6,8 +6,8 @@ import type { Alarm } from '@/domain/alarms/alarm';
 import { getEffectiveChoices } from '@/domain/alarms/paidChoices';
 import { formatRepeatSummary } from '@/domain/alarms/repeat';
 import { formatTime } from '@/domain/clockTime';
+import { useIsNarrowPhone } from '@/hooks/layout/useIsNarrowPhone';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import { selectFeatureAccess } from '@/store/membershipSlice';
 
 import { getAlarmTint } from './getAlarmTint';
@@ -39,7 +39,7 @@ export function AlarmCard({
 }: AlarmCardProps): ReactElement {
   const { uses24HourClock, firstWeekday } = useAppStore((state) => state.formats);
   const { avatarId, twoHand } = getEffectiveChoices(alarm, useAppStore(selectFeatureAccess));
-  const isSmallPhone = useIsSmallPhone();
+  const isNarrowPhone = useIsNarrowPhone();
   const [isPressed, setIsPressed] = useState(false);
 
   const textColor = alarm.enabled ? 'text' : 'textSecondary';
@@ -69,20 +69,20 @@ export function AlarmCard({
         onPress={onEdit}
         onPressIn={() => setIsPressed(true)}
         onPressOut={() => setIsPressed(false)}
-        style={[styles.summary, isSmallPhone && styles.compactSummary]}
+        style={[styles.summary, isNarrowPhone && styles.compactSummary]}
       >
         <View>
           <View style={!alarm.enabled && styles.disabledAvatar}>
             <PandaAvatar
               avatarId={avatarId}
-              size={isSmallPhone ? 52 : 70}
+              size={isNarrowPhone ? 52 : 70}
               tint={getAlarmTint(alarm.id, avatarId)}
             />
           </View>
           {alarm.isOverLimit && <LockBadge style={styles.lock} />}
         </View>
         <View style={styles.text}>
-          <TimeText time={alarm} variant={isSmallPhone ? 'status' : 'cardTime'} color={textColor} />
+          <TimeText time={alarm} variant={isNarrowPhone ? 'title' : 'cardTime'} color={textColor} />
           <View style={styles.details}>
             <AppText variant="detail" color="textSecondary" style={styles.description}>
               {alarm.label !== '' && (

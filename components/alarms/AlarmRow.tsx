@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useState } from 'react';
+import { type Dispatch, memo, type ReactElement, type SetStateAction, useState } from 'react';
 
 import type { Alarm } from '@/domain/alarms/alarm';
-import { useAlarmActions } from '@/hooks/useAlarmActions';
+import { useAlarmActions } from '@/hooks/alarms/useAlarmActions';
 
 import { AlarmCard } from './AlarmCard';
 import { DeleteAlarmDialog } from './DeleteAlarmDialog';
@@ -11,10 +11,17 @@ import { SwipeToDelete } from './SwipeToDelete';
 interface AlarmRowProps {
   alarm: Alarm;
   hasMirroredCorners: boolean;
+  isSwiped: boolean;
+  setSwipedAlarmId: Dispatch<SetStateAction<string | null>>;
 }
 
 /** Connects a card to its actions. It is memoized, so a change to one alarm renders one row. */
-export const AlarmRow = memo(function AlarmRow({ alarm, hasMirroredCorners }: AlarmRowProps): ReactElement {
+export const AlarmRow = memo(function AlarmRow({
+  alarm,
+  hasMirroredCorners,
+  isSwiped,
+  setSwipedAlarmId,
+}: AlarmRowProps): ReactElement {
   const navigation = useNavigation();
   const { setAlarmEnabled, deleteAlarm } = useAlarmActions();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -27,19 +34,21 @@ export const AlarmRow = memo(function AlarmRow({ alarm, hasMirroredCorners }: Al
   return (
     <>
       <SwipeToDelete
+        isSwiped={isSwiped}
+        onSwipeStart={() => setSwipedAlarmId(alarm.id)}
+        onClose={() => setSwipedAlarmId((swipedId) => (swipedId === alarm.id ? null : swipedId))}
         onDelete={() => setIsConfirmingDeletion(true)}
-        renderRow={(isSwiped) => (
-          <AlarmCard
-            alarm={alarm}
-            hasMirroredCorners={hasMirroredCorners}
-            onEdit={() => {
-              if (!isSwiped) navigation.navigate('AlarmEditor', { alarmId: alarm.id });
-            }}
-            onToggle={(isEnabled) => void setAlarmEnabled(alarm, isEnabled)}
-            onDelete={() => setIsConfirmingDeletion(true)}
-          />
-        )}
-      />
+      >
+        <AlarmCard
+          alarm={alarm}
+          hasMirroredCorners={hasMirroredCorners}
+          onEdit={() => {
+            if (!isSwiped) navigation.navigate('AlarmEditor', { alarmId: alarm.id });
+          }}
+          onToggle={(isEnabled) => void setAlarmEnabled(alarm, isEnabled)}
+          onDelete={() => setIsConfirmingDeletion(true)}
+        />
+      </SwipeToDelete>
       {isConfirmingDeletion && (
         <DeleteAlarmDialog
           alarm={alarm}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -11,37 +11,52 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 interface SwipeToDeleteProps {
+  /** True from the start of a swipe until the row has closed. Changing it to false closes the row. */
+  isSwiped: boolean;
+  onSwipeStart: () => void;
+  onClose: () => void;
   onDelete: () => void;
-  /** `isSwiped` is true from the start of a swipe until the row has closed. The row must then ignore presses. */
-  renderRow: (isSwiped: boolean) => ReactNode;
+  children: ReactNode;
 }
 
 const ACTION_WIDTH = 80;
 const ROW_PADDING = SPACING.md / 2;
 
 /** A full-width list row. Swiping it left reveals a Delete button. */
-export function SwipeToDelete({ onDelete, renderRow }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  isSwiped,
+  onSwipeStart,
+  onClose,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const colors = useColors();
-  const [isSwiped, setIsSwiped] = useState(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
 
-  function handleDelete(swipeable: SwipeableMethods): void {
-    swipeable.close();
+  useEffect(() => {
+    const swipeable = swipeableRef.current;
+    if (isSwiped) return () => swipeable?.close();
+  }, [isSwiped]);
+
+  function handleDelete(): void {
+    swipeableRef.current?.close();
     onDelete();
   }
 
   return (
     <ReanimatedSwipeable
+      ref={swipeableRef}
       overshootFriction={8}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={onSwipeStart}
+      onSwipeableClose={onClose}
       childrenContainerStyle={styles.row}
-      renderRightActions={(_progress, _translation, swipeable) => (
+      renderRightActions={() => (
         <View style={styles.actionArea}>
           {/* A screen reader would also reach a button that is covered by the row. */}
           {isSwiped && (
             <Touchable
               aria-label="Delete alarm"
-              onPress={() => handleDelete(swipeable)}
+              onPress={handleDelete}
               style={[styles.action, { backgroundColor: colors.destructive }]}
             >
               <Icon name="trash-outline" size={24} color="onDestructive" />
@@ -53,7 +68,7 @@ export function SwipeToDelete({ onDelete, renderRow }: SwipeToDeleteProps): Reac
         </View>
       )}
     >
-      {renderRow(isSwiped)}
+      {children}
     </ReanimatedSwipeable>
   );
 }

@@ -10,7 +10,7 @@ import { AppText } from '../ui/AppText';
 
 interface TimeTextProps {
   time: ClockTime;
-  variant: 'displayTime' | 'cardTime' | 'status';
+  variant: 'displayTime' | 'cardTime' | 'title';
   color?: ColorName;
 }
 

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useAppStore } from '@/hooks/useAppStore';
+import { useMembershipOffer } from '@/hooks/useMembershipOffer';
 import { selectFeatureAccess } from '@/store/membershipSlice';
 import { selectHasUnreadablePhotos } from '@/store/photos/selectors';
 
 import { Button } from '../ui/Button';
-import { Tag } from '../ui/Tag';
 
 interface CollageButtonProps {
   month: string;
@@ -14,12 +14,12 @@ interface CollageButtonProps {
 
 export function CollageButton({ month }: CollageButtonProps): ReactElement {
   const navigation = useNavigation();
+  const offerMembership = useMembershipOffer();
   const isLocked = useAppStore((state) => !selectFeatureAccess(state).collage);
   const isUnreadable = useAppStore((state) => selectHasUnreadablePhotos(state, month));
 
   function openCollage(): void {
-    if (isLocked) navigation.navigate('Membership', { feature: 'collage' });
-    else navigation.navigate('Collage', { month });
+    navigation.navigate('Collage', { month });
   }
 
   return (
@@ -27,10 +27,9 @@ export function CollageButton({ month }: CollageButtonProps): ReactElement {
       variant="secondary"
       icon="images-outline"
       label="Monthly collage"
-      accessory={isLocked && <Tag icon="lock-closed" label="SVIP" />}
-      accessibilityHint={isLocked ? 'Needs SVIP. Opens Membership.' : undefined}
+      missingTier={isLocked ? 'SVIP' : undefined}
       disabled={isUnreadable}
-      onPress={openCollage}
+      onPress={isLocked ? () => offerMembership('collage', openCollage) : openCollage}
     />
   );
 }

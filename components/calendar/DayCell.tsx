@@ -12,25 +12,24 @@ import { Touchable } from '../ui/Touchable';
 interface DayCellProps {
   day: CalendarDay;
   height: number;
-  showsDayNumber: boolean;
 }
 
 /** A day with a photo opens Day Detail. */
-export function DayCell({ day, height, showsDayNumber }: DayCellProps): ReactElement {
+export function DayCell({ day, height }: DayCellProps): ReactElement {
   const navigation = useNavigation();
   const cellProps = { 'aria-label': describeCalendarDay(day), style: [styles.cell, { height }] };
 
   if (day.photos.length === 0) {
     return (
       <View accessible role="group" {...cellProps}>
-        <EmptyTile day={day} showsDayNumber={showsDayNumber} />
+        <EmptyTile day={day} />
       </View>
     );
   }
 
   return (
     <Touchable onPress={() => navigation.navigate('DayDetail', { date: day.date })} {...cellProps}>
-      <PhotoTile day={day} showsDayNumber={showsDayNumber} />
+      <PhotoTile day={day} />
     </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { formatLocalDate } from '@/domain/photos/photoText';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
+import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

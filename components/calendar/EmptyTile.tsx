@@ -12,21 +12,18 @@ import { AppText } from '../ui/AppText';
 
 interface EmptyTileProps {
   day: CalendarDay;
-  showsDayNumber: boolean;
 }
 
-export function EmptyTile({ day, showsDayNumber }: EmptyTileProps): ReactElement {
+export function EmptyTile({ day }: EmptyTileProps): ReactElement {
   const colors = useColors();
   const isMarked = day.isToday || day.hasMissedAlarm;
 
   return (
     <View style={[styles.tile, getTileStyle(day, colors)]}>
-      {showsDayNumber && (
-        <AppText variant={day.isToday ? 'detailBold' : 'detail'} color={isMarked ? 'text' : 'textSecondary'}>
-          {getDayOfMonth(day.date)}
-        </AppText>
-      )}
-      {day.hasMissedAlarm && <MissedMark style={showsDayNumber && styles.cornerMark} />}
+      <AppText variant={day.isToday ? 'detailBold' : 'detail'} color={isMarked ? 'text' : 'textSecondary'}>
+        {getDayOfMonth(day.date)}
+      </AppText>
+      {day.hasMissedAlarm && <MissedMark style={styles.missedMark} />}
     </View>
   );
 }
@@ -41,5 +38,5 @@ function getTileStyle({ isToday, isFuture, hasMissedAlarm }: CalendarDay, colors
 
 const styles = StyleSheet.create({
   tile: { ...CORNERS.tile, flex: 1, alignItems: 'center', justifyContent: 'center' },
-  cornerMark: { position: 'absolute', top: -3, right: -2 },
+  missedMark: { position: 'absolute', top: -3, right: -2 },
 });

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { toMonth } from '@/domain/localDate';
 import { listMonthWeeks } from '@/domain/photos/calendar';
 import { type CalendarHistory, getCalendarDay } from '@/domain/photos/calendarDay';
+import { useFreeSpace } from '@/hooks/layout/useFreeSpace';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useFreeSpace } from '@/hooks/useFreeSpace';
 
 import { DayCell } from './DayCell';
 import { WeekdayInitials } from './WeekdayInitials';
@@ -36,7 +36,7 @@ export function MonthGrid({ month, history, isCompact }: MonthGridProps): ReactE
         <WeekRow key={dates[0]}>
           {dates.map((date) =>
             toMonth(date) === month ? (
-              <DayCell key={date} day={getCalendarDay(date, history)} height={rowHeight} showsDayNumber />
+              <DayCell key={date} day={getCalendarDay(date, history)} height={rowHeight} />
             ) : (
               <View key={date} />
             ),

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { toMonth } from '@/domain/localDate';
+import { useCalendarHistory } from '@/hooks/photos/useCalendarHistory';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useCalendarHistory } from '@/hooks/useCalendarHistory';
 import { selectHasUnreadablePhotos } from '@/store/photos/selectors';
 
 import { EmptyMonthCard } from './EmptyMonthCard';

@@ -16,26 +16,30 @@ import { AppText } from '../ui/AppText';
 interface PhotoTileProps {
   /** Must have at least one photo. */
   day: CalendarDay;
-  showsDayNumber: boolean;
 }
 
 /** The thumbnail of the day's first photo, with a badge that counts the others. */
-export function PhotoTile({ day, showsDayNumber }: PhotoTileProps): ReactElement {
+export function PhotoTile({ day }: PhotoTileProps): ReactElement {
   const colors = useColors();
   const [firstPhoto, ...otherPhotos] = day.photos;
   const todayStyle = day.isToday && { boxShadow: `0 0 0 3px ${colors.primary}` };
 
   return (
-    <View style={[styles.tile, todayStyle, { transform: [{ rotate: getTilt(day.date) }] }]}>
-      <View style={[styles.clip, { borderColor: colors.outline }]}>
+    <View
+      style={[
+        styles.tile,
+        todayStyle,
+        { borderColor: colors.outline, transform: [{ rotate: getTilt(day.date) }] },
+      ]}
+    >
+      <View style={styles.clip}>
         <PhotoImage path={firstPhoto.thumbnailPath} placeholderIconSize={18} />
-        {showsDayNumber && (
-          <View style={[styles.dayNumber, { backgroundColor: day.isToday ? colors.primary : PAPER }]}>
-            <ArtworkText font="bold" fontSize={11}>
-              {getDayOfMonth(day.date)}
-            </ArtworkText>
-          </View>
-        )}
+
+        <View style={[styles.dayNumber, { backgroundColor: day.isToday ? colors.primary : PAPER }]}>
+          <ArtworkText font="bold" fontSize={11}>
+            {getDayOfMonth(day.date)}
+          </ArtworkText>
+        </View>
         {otherPhotos.length > 0 && (
           <View style={styles.countBadge}>
             <AppText variant="caption" style={styles.count}>
@@ -50,8 +54,8 @@ export function PhotoTile({ day, showsDayNumber }: PhotoTileProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  tile: { ...CORNERS.tile, flex: 1 },
-  clip: { ...CORNERS.tile, flex: 1, borderWidth: OUTLINE_WIDTH, overflow: 'hidden' },
+  tile: { ...CORNERS.tile, flex: 1, borderWidth: OUTLINE_WIDTH },
+  clip: { ...CORNERS.tileContent, flex: 1, overflow: 'hidden' },
   dayNumber: { alignSelf: 'flex-start', paddingHorizontal: 3, borderBottomRightRadius: 8 },
   countBadge: {
     position: 'absolute',
@@ -62,5 +66,5 @@ const styles = StyleSheet.create({
     backgroundColor: INK,
   },
   count: { color: PAPER },
-  missedMark: { position: 'absolute', top: -3, right: -2 },
+  missedMark: { position: 'absolute', top: -5, right: -4 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { type Corners, SPACING } from '@/constants/layout';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
+import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

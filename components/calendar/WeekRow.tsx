@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { ALL_WEEKDAYS } from '@/domain/weekdays';
-import { useFreeSpace } from '@/hooks/useFreeSpace';
+import { useFreeSpace } from '@/hooks/layout/useFreeSpace';
 
 interface WeekRowProps {
   /** One child for each weekday. */

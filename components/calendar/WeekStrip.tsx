@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { toMonth } from '@/domain/localDate';
 import { listWeekDates } from '@/domain/photos/calendar';
 import { getCalendarDay } from '@/domain/photos/calendarDay';
+import { useCalendarHistory } from '@/hooks/photos/useCalendarHistory';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useCalendarHistory } from '@/hooks/useCalendarHistory';
 import { selectToday } from '@/store/photos/selectors';
 
 import { DayCell } from './DayCell';
@@ -34,7 +34,6 @@ export function WeekStrip(): ReactElement {
             key={date}
             day={getCalendarDay(date, toMonth(date) === firstMonth ? firstHistory : lastHistory)}
             height={CELL_HEIGHT}
-            showsDayNumber={false}
           />
         ))}
       </WeekRow>

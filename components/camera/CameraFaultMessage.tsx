@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { CameraFault } from '@/hooks/useCamera';
+import type { CameraFault } from '@/hooks/camera/useCamera';
 
 import { Instruction, type InstructionText } from './Instruction';
 
@@ -11,10 +11,10 @@ interface CameraFaultMessageProps {
 const FAULT_TEXTS: Record<CameraFault, InstructionText> = {
   cameraBusy: { title: 'Camera in use', hint: 'End your call or close the other app.' },
   cameraFailed: { title: "The camera isn't working", hint: 'Another app may be using it.' },
-  modelFailed: { title: "We can't see you just now", hint: "That's our fault, not yours." },
+  modelFailed: { title: "Your panda can't see you", hint: "It's not your fault." },
 };
 
 export function CameraFaultMessage({ fault }: CameraFaultMessageProps): ReactElement {
   const { title, hint } = FAULT_TEXTS[fault];
-  return <Instruction title={title} hint={`${hint}\nWe'll keep trying.`} titleVariant="heading" />;
+  return <Instruction title={title} hint={`${hint}\nStill trying…`} titleVariant="heading" />;
 }

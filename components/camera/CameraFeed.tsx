@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PAPER, TINTS } from '@/constants/colors';
-import type { CameraSession } from '@/hooks/useCamera';
-import { type FrameConsumer, useCaptureLoop } from '@/hooks/useCaptureLoop';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
+import type { CameraSession } from '@/hooks/camera/useCamera';
+import { type FrameConsumer, useCaptureLoop } from '@/hooks/camera/useCaptureLoop';
+import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 import { useServices } from '@/hooks/useServices';
 
 import { Scene } from '../ui/Scene';

@@ -23,8 +23,11 @@ export function CameraPermissionScreen({
   children,
 }: CameraPermissionScreenProps): ReactElement {
   const status = useAppStore((state) => state.permissions.camera);
+  const isRinging = useAppStore((state) => state.ringing !== null);
   const requestPermission = useAppStore((state) => state.requestPermission);
   const requestUnlock = useAppStore((state) => state.requestUnlock);
+  // A ringing alarm shows one fixed message after any refusal, even if the app can still prompt.
+  const showsRefusal = status === 'blocked' || (status === 'denied' && isRinging);
 
   async function requestCamera(): Promise<void> {
     // Android shows neither the prompt nor system settings above the lock screen.
@@ -44,10 +47,10 @@ export function CameraPermissionScreen({
   return (
     <LightScreen header={header} footer={footer}>
       {children}
-      {status === 'undetermined' ? (
-        <SceneMessage scene="camera" title="Let me see you" message={message} />
-      ) : (
+      {showsRefusal ? (
         <SceneMessage scene="error" title="Enable camera in Settings" message={message} />
+      ) : (
+        <SceneMessage scene="camera" title="Let me see you" message={message} />
       )}
     </LightScreen>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { CameraSession } from '@/hooks/useCamera';
+import type { CameraSession } from '@/hooks/camera/useCamera';
 
 import { Button } from '../ui/Button';
 

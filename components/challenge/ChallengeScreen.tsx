@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { TINTS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import type { CameraSession } from '@/hooks/camera/useCamera';
+import type { ChallengeListeners } from '@/hooks/camera/useChallenge';
 import { useAppStore } from '@/hooks/useAppStore';
-import type { CameraSession } from '@/hooks/useCamera';
-import type { ChallengeListeners } from '@/hooks/useChallenge';
 
 import { ChallengeView } from './ChallengeView';
 import { Footnote } from './Footnote';
@@ -68,7 +68,7 @@ export function ChallengeScreen({
             <Footnote icon="phone-portrait-outline" text="Two hands: stand the phone up" tint={TINTS.lilac} />
           )}
           {!faceProfile && (
-            <Footnote icon="people-outline" text="No face enrolled: any V counts" tint={TINTS.peach} />
+            <Footnote icon="people-outline" text="Anyone's V-sign counts" tint={TINTS.peach} />
           )}
           {footnote}
         </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { ChallengeFeedback } from '@/hooks/useChallenge';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
+import type { ChallengeFeedback } from '@/hooks/camera/useChallenge';
+import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 import type { ChallengeStatus, HintId } from '@/recognition/challenge/verdict';
 
 import { Instruction, type InstructionText } from '../camera/Instruction';
@@ -16,7 +16,7 @@ const HINT_TEXTS: Record<HintId, string> = {
   moveCloser: 'Move a little closer',
   handCoversFace: 'Move your hand beside your face',
   faceCamera: 'Sit up and look straight at the camera',
-  uncoverFace: 'Keep hair, glasses and pillow off your face',
+  uncoverFace: 'Uncover your face, glasses too',
   showHand: 'Bring your hand into the picture',
   spreadFingers: 'Spread your two fingers wider',
   showOtherHand: 'Now a V with your other hand too',

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OUTLINE_WIDTH, SPACING } from '@/constants/layout';
-import type { CameraSession } from '@/hooks/useCamera';
-import { type ChallengeListeners, useChallenge } from '@/hooks/useChallenge';
+import type { CameraSession } from '@/hooks/camera/useCamera';
+import { type ChallengeListeners, useChallenge } from '@/hooks/camera/useChallenge';
+import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 import { useColors } from '@/hooks/useColors';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import type { Challenge } from '@/recognition/challenge/verdict';
 
 import { ChallengeStatusLine } from './ChallengeStatusLine';

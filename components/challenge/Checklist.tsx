@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { INK, PAPER, TINTS } from '@/constants/colors';
 import { CORNERS, OUTLINE_WIDTH, SPACING } from '@/constants/layout';
-import type { ChallengeFeedback } from '@/hooks/useChallenge';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
+import type { ChallengeFeedback } from '@/hooks/camera/useChallenge';
+import { useIsNarrowPhone } from '@/hooks/layout/useIsNarrowPhone';
 import type { Challenge } from '@/recognition/challenge/verdict';
 
 import { AppText } from '../ui/AppText';
@@ -38,7 +38,7 @@ export function Checklist({ challenge, feedback }: ChecklistProps): ReactElement
 }
 
 function Condition({ label, isMet }: ConditionProps): ReactElement {
-  const isSmallPhone = useIsSmallPhone();
+  const isNarrowPhone = useIsNarrowPhone();
 
   return (
     <View
@@ -48,7 +48,7 @@ function Condition({ label, isMet }: ConditionProps): ReactElement {
       style={[styles.chip, isMet && styles.metChip]}
     >
       <Icon name={isMet ? 'checkmark-circle' : 'ellipse-outline'} size={18} />
-      <AppText variant={isSmallPhone ? 'caption' : 'detailBold'}>{label}</AppText>
+      <AppText variant={isNarrowPhone ? 'caption' : 'detailBold'}>{label}</AppText>
     </View>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { CORNERS, OUTLINE_WIDTH, SPACING } from '@/constants/layout';
 import type { WakePhoto } from '@/domain/photos/wakePhoto';
+import { useFittedWidth } from '@/hooks/layout/useFittedWidth';
 import { useColors } from '@/hooks/useColors';
-import { useFittedWidth } from '@/hooks/useFittedWidth';
 
 import { Collage, COLLAGE_SIZE } from './Collage';
 import { getRaisedStyle } from '../ui/outlineStyles';
@@ -25,7 +25,9 @@ export function CollagePreview({ month, photos }: CollagePreviewProps): ReactEle
   return (
     <View style={styles.preview}>
       <View style={[styles.print, getRaisedStyle(colors)]}>
-        <Collage month={month} photos={photos} width={width} />
+        <View style={styles.clip}>
+          <Collage month={month} photos={photos} width={width} />
+        </View>
       </View>
       <View style={[styles.tape, { backgroundColor: colors.primary }]} />
     </View>
@@ -34,7 +36,8 @@ export function CollagePreview({ month, photos }: CollagePreviewProps): ReactEle
 
 const styles = StyleSheet.create({
   preview: { alignItems: 'center', marginVertical: 'auto', paddingTop: SPACING.md },
-  print: { ...CORNERS.tile, overflow: 'hidden' },
+  print: CORNERS.tile,
+  clip: { ...CORNERS.tileContent, overflow: 'hidden' },
   tape: {
     position: 'absolute',
     top: 0,

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AVATARS } from '@/constants/avatars';
 import { SPACING } from '@/constants/layout';
 import { FREE_CHOICES } from '@/domain/alarms/paidChoices';
+import { useIsNarrowPhone } from '@/hooks/layout/useIsNarrowPhone';
 import { useColors } from '@/hooks/useColors';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 
 import { getAlarmTint } from '../alarms/getAlarmTint';
+import { Checkable } from '../ui/Checkable';
 import { LockBadge } from '../ui/LockBadge';
 import { PandaAvatar } from '../ui/PandaAvatar';
-import { Touchable } from '../ui/Touchable';
 
 interface AvatarGridProps {
   alarmId: string;
@@ -22,7 +22,7 @@ interface AvatarGridProps {
 
 export function AvatarGrid({ alarmId, selectedId, hasAccess, onSelect }: AvatarGridProps): ReactElement {
   const colors = useColors();
-  const avatarSize = useIsSmallPhone() ? 58 : 64;
+  const avatarSize = useIsNarrowPhone() ? 58 : 64;
 
   return (
     <View role="radiogroup" style={styles.grid}>
@@ -30,11 +30,11 @@ export function AvatarGrid({ alarmId, selectedId, hasAccess, onSelect }: AvatarG
         const isSelected = id === selectedId;
         const isLocked = !hasAccess && id !== FREE_CHOICES.avatarId;
         return (
-          <Touchable
+          <Checkable
             key={id}
             role="radio"
-            aria-label={isLocked ? `${name} panda, locked` : `${name} panda`}
-            aria-checked={isSelected}
+            label={isLocked ? `${name} panda, locked` : `${name} panda`}
+            isChecked={isSelected}
             onPress={() => onSelect(id)}
             style={styles.cell}
           >
@@ -42,7 +42,7 @@ export function AvatarGrid({ alarmId, selectedId, hasAccess, onSelect }: AvatarG
               <PandaAvatar avatarId={id} size={avatarSize} tint={getAlarmTint(alarmId, id)} />
               {isLocked && <LockBadge style={styles.lock} />}
             </View>
-          </Touchable>
+          </Checkable>
         );
       })}
     </View>

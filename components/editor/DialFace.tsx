@@ -7,6 +7,7 @@ import { OUTLINE_WIDTH } from '@/constants/layout';
 import { FONTS } from '@/constants/typography';
 import { type Dial, DIAL_RADIUS, getDialPoint, listDialLabels } from '@/domain/clockDial';
 import type { ClockTime } from '@/domain/clockTime';
+import { toTimeEntry } from '@/domain/timeEntry';
 
 interface DialFaceProps {
   dial: Dial;
@@ -15,6 +16,7 @@ interface DialFaceProps {
 
 const DIAL_SIZE = 2 * DIAL_RADIUS;
 const KNOB_RADIUS = 20;
+const NUMBER_MAX_SCALE = 1.25;
 const MIRROR_SCALES = [1, -1];
 
 /** Draws the numbers around a panda's face, with the hand turning on its nose. */
@@ -39,22 +41,22 @@ export function DialFace({ dial, time }: DialFaceProps): ReactElement {
         ))}
         <Line x2={knob.x} y2={knob.y} stroke={LIGHT_COLORS.progress} strokeWidth={4} />
         <Ellipse rx={8} ry={6} fill={INK} />
-        <Circle
-          cx={knob.x}
-          cy={knob.y}
-          r={KNOB_RADIUS}
-          fill={LIGHT_COLORS.primary}
-          stroke={INK}
-          strokeWidth={OUTLINE_WIDTH}
-        />
       </Svg>
       {listDialLabels(dial).map(({ text, x, y, isOnInnerRing }) => (
         <View key={text} style={[styles.label, { left: DIAL_RADIUS + x, top: DIAL_RADIUS + y }]}>
-          <Text maxFontSizeMultiplier={1.25} style={[styles.number, isOnInnerRing && styles.innerNumber]}>
+          <Text
+            maxFontSizeMultiplier={NUMBER_MAX_SCALE}
+            style={[styles.number, isOnInnerRing && styles.innerNumber]}
+          >
             {text}
           </Text>
         </View>
       ))}
+      <View style={[styles.label, styles.knob, { left: DIAL_RADIUS + knob.x, top: DIAL_RADIUS + knob.y }]}>
+        <Text maxFontSizeMultiplier={NUMBER_MAX_SCALE} style={styles.number}>
+          {toTimeEntry(time, dial.uses24HourClock)[dial.unit]}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -68,6 +70,12 @@ const styles = StyleSheet.create({
     margin: -KNOB_RADIUS,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  knob: {
+    borderRadius: KNOB_RADIUS,
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: INK,
+    backgroundColor: LIGHT_COLORS.primary,
   },
   number: { fontFamily: FONTS.handwritten, fontSize: 19, color: INK },
   innerNumber: { fontSize: 15 },

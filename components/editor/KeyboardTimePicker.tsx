@@ -1,13 +1,14 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { LIGHT_COLORS } from '@/constants/colors';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { enterHour, parseTimeEntry, type TimeEntry, type TimeUnit } from '@/domain/timeEntry';
 import { useColors } from '@/hooks/useColors';
 
-import { FieldError } from './FieldError';
 import { TimeUnitRow } from './TimeUnitRow';
 import { getTimeUnitStyle } from './timeUnitStyle';
+import { FieldError } from '../ui/FieldError';
 
 interface KeyboardTimePickerProps {
   entry: TimeEntry;
@@ -21,7 +22,21 @@ export function KeyboardTimePicker({ entry, onChange, onSubmit }: KeyboardTimePi
   const colors = useColors();
   const minuteInputRef = useRef<TextInput>(null);
   const [activeUnit, setActiveUnit] = useState<TimeUnit>('hour');
+  // A focused field starts empty, with its value as the placeholder. iOS applies `selectTextOnFocus` only to a
+  // call of `focus()`, so after `autoFocus` or a tap a full field would refuse every digit.
+  const [isAwaitingInput, setIsAwaitingInput] = useState(true);
   const { invalidUnit } = parseTimeEntry(entry);
+
+  function handleFocus(unit: TimeUnit): void {
+    setActiveUnit(unit);
+    setIsAwaitingInput(true);
+  }
+
+  function handleTextChange(unit: TimeUnit, text: string): void {
+    setIsAwaitingInput(false);
+    if (unit === 'hour') handleHourChange(text);
+    else onChange({ ...entry, minute: text });
+  }
 
   function handleHourChange(text: string): void {
     const nextEntry = enterHour(entry, text);
@@ -42,9 +57,11 @@ export function KeyboardTimePicker({ entry, onChange, onSubmit }: KeyboardTimePi
         <TextInput
           ref={unit === 'minute' ? minuteInputRef : null}
           aria-label={label}
-          value={entry[unit]}
-          onChangeText={unit === 'hour' ? handleHourChange : (minute) => onChange({ ...entry, minute })}
-          onFocus={() => setActiveUnit(unit)}
+          value={isActive && isAwaitingInput ? '' : entry[unit]}
+          placeholder={isAwaitingInput ? entry[unit] : undefined}
+          placeholderTextColor={LIGHT_COLORS.textSecondary}
+          onChangeText={(text) => handleTextChange(unit, text)}
+          onFocus={() => handleFocus(unit)}
           onSubmitEditing={onSubmit}
           autoFocus={unit === 'hour'}
           selectTextOnFocus

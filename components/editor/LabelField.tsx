@@ -6,9 +6,9 @@ import { TEXT_VARIANTS } from '@/constants/typography';
 import { countLabelGraphemes, MAX_LABEL_GRAPHEMES } from '@/domain/alarms/label';
 import { useColors } from '@/hooks/useColors';
 
-import { FieldError } from './FieldError';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { FieldError } from '../ui/FieldError';
 
 interface LabelFieldProps {
   label: string;

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 
 import type { AlarmDraft, PaidChoices } from '@/domain/alarms/alarm';
 import { findLockedFeature, FREE_CHOICES, getEffectiveChoices } from '@/domain/alarms/paidChoices';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useMembershipOffer } from '@/hooks/useMembershipOffer';
 import { selectFeatureAccess } from '@/store/membershipSlice';
 
 import { AvatarGrid } from './AvatarGrid';
@@ -19,19 +18,14 @@ interface PaidChoiceFieldsProps {
 
 /** The avatar, the ringtone and the two-hand challenge. A locked choice opens Membership. */
 export function PaidChoiceFields({ draft, onChange }: PaidChoiceFieldsProps): ReactElement {
-  const navigation = useNavigation();
+  const offerMembership = useMembershipOffer();
   const access = useAppStore(selectFeatureAccess);
   const choices = getEffectiveChoices(draft, access);
 
   function applyChoice(choice: Partial<PaidChoices>): void {
     const feature = findLockedFeature({ ...FREE_CHOICES, ...choice }, undefined, access);
-    if (feature) navigation.navigate('Membership', { feature });
+    if (feature) offerMembership(feature, () => onChange(choice));
     else onChange(choice);
-  }
-
-  function selectOption(choice: Partial<PaidChoices>): void {
-    void selectionAsync();
-    applyChoice(choice);
   }
 
   return (
@@ -41,14 +35,14 @@ export function PaidChoiceFields({ draft, onChange }: PaidChoiceFieldsProps): Re
           alarmId={draft.id}
           selectedId={choices.avatarId}
           hasAccess={access.avatars}
-          onSelect={(avatarId) => selectOption({ avatarId })}
+          onSelect={(avatarId) => applyChoice({ avatarId })}
         />
       </Section>
       <Section title="Ringtone">
         <RingtoneList
           selectedId={choices.ringtoneId}
           hasAccess={access.ringtones}
-          onSelect={(ringtoneId) => selectOption({ ringtoneId })}
+          onSelect={(ringtoneId) => applyChoice({ ringtoneId })}
         />
       </Section>
       <Section title="For heavy sleepers">

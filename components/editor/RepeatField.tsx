@@ -7,9 +7,9 @@ import { REPEAT_MODES } from '@/domain/alarms/alarm';
 import { toggleWeekday } from '@/domain/alarms/editing';
 import { getRepeatDays, REPEAT_NAMES, type RepeatRule } from '@/domain/alarms/repeat';
 
-import { FieldError } from './FieldError';
 import { WeekdayPicker } from './WeekdayPicker';
 import { Chip } from '../ui/Chip';
+import { FieldError } from '../ui/FieldError';
 import { Section } from '../ui/Section';
 
 interface RepeatFieldProps {
@@ -28,7 +28,7 @@ export function RepeatField({ rule, hasError, onChange }: RepeatFieldProps): Rea
 
   return (
     <Section title="Repeat">
-      <View style={styles.modes}>
+      <View role="radiogroup" style={styles.modes}>
         {REPEAT_MODES.map((repeat) => (
           <View key={repeat} style={[styles.mode, hasTwoRows && styles.wideMode]}>
             <Chip

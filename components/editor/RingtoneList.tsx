@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { RINGTONES } from '@/constants/ringtones';
 import { FREE_CHOICES } from '@/domain/alarms/paidChoices';
-import { useRingtonePreview } from '@/hooks/useRingtonePreview';
+import { useRingtonePreview } from '@/hooks/alarms/useRingtonePreview';
 
 import { AppText } from '../ui/AppText';
+import { Checkable } from '../ui/Checkable';
 import { Icon } from '../ui/Icon';
 import { LockBadge } from '../ui/LockBadge';
 import { RowGroup } from '../ui/RowGroup';
@@ -41,10 +42,10 @@ export function RingtoneList({ selectedId, hasAccess, onSelect }: RingtoneListPr
                 color={isPlaying ? 'successText' : 'text'}
               />
             </Touchable>
-            <Touchable
+            <Checkable
               role="radio"
-              aria-label={isLocked ? `${name}, locked` : name}
-              aria-checked={isSelected}
+              label={isLocked ? `${name}, locked` : name}
+              isChecked={isSelected}
               onPress={() => onSelect(id)}
               style={styles.option}
             >
@@ -53,7 +54,7 @@ export function RingtoneList({ selectedId, hasAccess, onSelect }: RingtoneListPr
               </AppText>
               {isSelected && <Icon name="checkmark-circle" size={26} color="successText" />}
               {isLocked && <LockBadge />}
-            </Touchable>
+            </Checkable>
           </View>
         );
       })}

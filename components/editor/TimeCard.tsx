@@ -1,10 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import peekingPanda from '@/assets/images/panda-peek.png';
 import { SPACING } from '@/constants/layout';
-import type { AlarmDraft } from '@/domain/alarms/alarm';
+import type { Alarm, AlarmDraft } from '@/domain/alarms/alarm';
 import { findDraftErrors } from '@/domain/alarms/draft';
 import { getNextOccurrence } from '@/domain/alarms/occurrence';
 import { formatTime } from '@/domain/clockTime';
@@ -16,31 +14,34 @@ import { TimeText } from '../alarms/TimeText';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { PANDA_OVERHANG, PeekingPanda } from '../ui/PeekingPanda';
 
 interface TimeCardProps {
   draft: AlarmDraft;
   onPress: () => void;
 }
 
-const PANDA_SIZE = { width: 86, height: 56 };
-/** The rest of the panda, its paws, overlaps the card. */
-const PANDA_OVERHANG = 51;
 const PENCIL_SIZE = 40;
+
+function describeNextRing(
+  draft: AlarmDraft,
+  savedAlarm: Alarm | undefined,
+  now: Date,
+): { caption: string; countdown: string } {
+  if (savedAlarm?.isOverLimit) return { caption: "Won't ring while it's locked", countdown: '' };
+  if (findDraftErrors(draft)?.days) return { caption: 'No day chosen yet', countdown: '' };
+
+  const dueAt = getNextOccurrence(draft, now);
+  const verb = savedAlarm?.enabled === false ? 'Save to ring' : 'Rings';
+  return { caption: `${verb} ${formatRelativeDay(dueAt, now)}, in `, countdown: formatCountdown(dueAt, now) };
+}
 
 export function TimeCard({ draft, onPress }: TimeCardProps): ReactElement {
   const colors = useColors();
   const now = useAppStore((state) => state.now);
   const uses24HourClock = useAppStore((state) => state.formats.uses24HourClock);
-  const isDisabled = useAppStore((state) =>
-    state.alarms.some(({ id, enabled }) => id === draft.id && !enabled),
-  );
-
-  const nextOccurrence = findDraftErrors(draft)?.days ? null : getNextOccurrence(draft, now);
-  const verb = isDisabled ? 'Save to ring' : 'Rings';
-  const caption = nextOccurrence
-    ? `${verb} ${formatRelativeDay(nextOccurrence, now)}, in `
-    : 'No day chosen yet';
-  const countdown = nextOccurrence ? formatCountdown(nextOccurrence, now) : '';
+  const savedAlarm = useAppStore((state) => state.alarms.find(({ id }) => id === draft.id));
+  const { caption, countdown } = describeNextRing(draft, savedAlarm, now);
 
   return (
     <Pressable
@@ -66,7 +67,7 @@ export function TimeCard({ draft, onPress }: TimeCardProps): ReactElement {
               </AppText>
             </AppText>
           </Card>
-          <Image accessibilityLabel="" source={peekingPanda} style={styles.panda} />
+          <PeekingPanda />
         </>
       )}
     </Pressable>
@@ -90,5 +91,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  panda: { ...PANDA_SIZE, position: 'absolute', top: 0, right: SPACING.page },
 });

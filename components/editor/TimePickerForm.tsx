@@ -9,6 +9,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { DialTimePicker } from './DialTimePicker';
 import { KeyboardTimePicker } from './KeyboardTimePicker';
 import { Button } from '../ui/Button';
+import { DialogCard } from '../ui/DialogCard';
 import { RoundButton } from '../ui/RoundButton';
 import { TextButton } from '../ui/TextButton';
 
@@ -39,25 +40,28 @@ export function TimePickerForm({ initialTime, onConfirm, onCancel }: TimePickerF
     if (time) onConfirm(time);
   }
 
+  const actions = (
+    <View style={styles.actions}>
+      {typedEntry ? (
+        <RoundButton icon="time-outline" label="Use the dial" onPress={showDial} />
+      ) : (
+        <RoundButton icon="keypad-outline" label="Type the time" onPress={showKeyboard} />
+      )}
+      <View style={styles.action}>
+        <TextButton label="Cancel" onPress={onCancel} />
+      </View>
+      <Button label="Set time" disabled={time === null} onPress={confirmTime} style={styles.action} />
+    </View>
+  );
+
   return (
-    <>
+    <DialogCard title="Wake me at" actions={actions}>
       {typedEntry ? (
         <KeyboardTimePicker entry={typedEntry} onChange={setTypedEntry} onSubmit={confirmTime} />
       ) : (
         <DialTimePicker time={dialTime} uses24HourClock={uses24HourClock} onChange={setDialTime} />
       )}
-      <View style={styles.actions}>
-        {typedEntry ? (
-          <RoundButton icon="time-outline" label="Use the dial" onPress={showDial} />
-        ) : (
-          <RoundButton icon="keypad-outline" label="Type the time" onPress={showKeyboard} />
-        )}
-        <View style={styles.action}>
-          <TextButton label="Cancel" onPress={onCancel} />
-        </View>
-        <Button label="Set time" disabled={time === null} onPress={confirmTime} style={styles.action} />
-      </View>
-    </>
+    </DialogCard>
   );
 }
 

@@ -26,7 +26,7 @@ export function TimeUnitRow({ renderUnit, period, onPeriodChange }: TimeUnitRowP
       </AppText>
       <View style={styles.unit}>{renderUnit('minute', 'Minute')}</View>
       {period !== null && (
-        <View style={styles.periods}>
+        <View role="radiogroup" style={styles.periods}>
           {DAY_PERIODS.map((option) => (
             <Chip
               key={option}

@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +8,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useColors } from '@/hooks/useColors';
 
 import { AppText } from '../ui/AppText';
-import { Touchable } from '../ui/Touchable';
+import { Checkable } from '../ui/Checkable';
 
 interface WeekdayPickerProps {
   selectedDays: number[];
@@ -20,23 +19,18 @@ export function WeekdayPicker({ selectedDays, onToggle }: WeekdayPickerProps): R
   const colors = useColors();
   const firstWeekday = useAppStore((state) => state.formats.firstWeekday);
 
-  function handlePress(weekday: number): void {
-    void selectionAsync();
-    onToggle(weekday);
-  }
-
   return (
     <View style={styles.week}>
       {listWeekdaysFrom(firstWeekday).map((weekday) => {
         const name = getWeekdayName(weekday);
         const isSelected = selectedDays.includes(weekday);
         return (
-          <Touchable
+          <Checkable
             key={weekday}
             role="checkbox"
-            aria-label={name}
-            aria-checked={isSelected}
-            onPress={() => handlePress(weekday)}
+            label={name}
+            isChecked={isSelected}
+            onPress={() => onToggle(weekday)}
             style={styles.target}
           >
             <View
@@ -49,7 +43,7 @@ export function WeekdayPicker({ selectedDays, onToggle }: WeekdayPickerProps): R
                 {name[0]}
               </AppText>
             </View>
-          </Touchable>
+          </Checkable>
         );
       })}
     </View>

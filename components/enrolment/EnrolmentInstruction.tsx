@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { EnrolmentFeedback } from '@/hooks/useEnrolment';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
+import type { EnrolmentFeedback } from '@/hooks/camera/useEnrolment';
+import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 import {
   ENROLMENT_SAMPLE_COUNT,
   type PosePromptId,

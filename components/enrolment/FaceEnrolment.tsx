@@ -15,13 +15,20 @@ interface FaceEnrolmentProps {
   /** Without it there is no skip button. */
   onSkip?: () => void;
   onBack: () => void;
+  /** Opens on the success state. */
+  isInitiallySaved?: boolean;
 }
 
 const SUCCESS_TITLE = 'Nice to meet you!';
 
 /** A whole screen, which Onboarding and the Face Enrolment route both show. */
-export function FaceEnrolment({ onComplete, onSkip, onBack }: FaceEnrolmentProps): ReactElement {
-  const [isSaved, setIsSaved] = useState(false);
+export function FaceEnrolment({
+  onComplete,
+  onSkip,
+  onBack,
+  isInitiallySaved = false,
+}: FaceEnrolmentProps): ReactElement {
+  const [isSaved, setIsSaved] = useState(isInitiallySaved);
   useAnnouncement(isSaved ? SUCCESS_TITLE : null);
 
   if (isSaved) {
@@ -31,7 +38,7 @@ export function FaceEnrolment({ onComplete, onSkip, onBack }: FaceEnrolmentProps
           scene="vSign"
           title={SUCCESS_TITLE}
           titleVariant="title"
-          message="Your panda knows your face now, and will look for it whenever an alarm rings."
+          message="I know your face now, and I'll look for it whenever an alarm rings."
         />
       </Screen>
     );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { useCamera } from '@/hooks/useCamera';
-import { useEnrolment } from '@/hooks/useEnrolment';
+import { useCamera } from '@/hooks/camera/useCamera';
+import { useEnrolment } from '@/hooks/camera/useEnrolment';
 
 import { EnrolmentInstruction } from './EnrolmentInstruction';
 import { OvalGuide } from './OvalGuide';
@@ -58,11 +58,11 @@ export function SamplingScreen({ header, skipButton, onSaved }: SamplingScreenPr
       ) : (
         <EnrolmentInstruction feedback={feedback} />
       )}
-      {!mainButton && (
+      {!camera.fault && (
         <Notice
           kind="info"
           icon="shield-checkmark"
-          message="No picture is kept, only numbers that describe your face."
+          message="No photo is kept, only numbers that describe your face."
         />
       )}
     </LightScreen>

@@ -1,17 +1,16 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Frame, FRAMES } from '@/constants/frames';
 import { CORNERS, OUTLINE_WIDTH, SPACING } from '@/constants/layout';
 import type { WakePhoto } from '@/domain/photos/wakePhoto';
+import { useFreeSpace } from '@/hooks/layout/useFreeSpace';
 import { useColors } from '@/hooks/useColors';
-import { useFreeSpace } from '@/hooks/useFreeSpace';
 
 import { FramePreview } from './FramePreview';
+import { Checkable } from '../ui/Checkable';
 import { LockBadge } from '../ui/LockBadge';
 import { getRaisedStyle } from '../ui/outlineStyles';
-import { Touchable } from '../ui/Touchable';
 
 interface FrameOptionsProps {
   selectedFrame: Frame;
@@ -30,25 +29,20 @@ export function FrameOptions({
   const previewWidth = useFreeSpace().width / FRAMES.length - SPACING.sm;
   const selectedStyle = { ...getRaisedStyle(colors), backgroundColor: colors.primary };
 
-  function selectFrame(frame: Frame): void {
-    void selectionAsync();
-    onSelect(frame);
-  }
-
   return (
     <View role="radiogroup" aria-label="Frames" style={styles.options}>
       {FRAMES.map((frame) => (
-        <Touchable
+        <Checkable
           key={frame.name}
           role="radio"
-          aria-label={isFrameLocked(frame) ? `${frame.name}, needs SVIP` : frame.name}
-          aria-checked={frame === selectedFrame}
-          onPress={() => selectFrame(frame)}
+          label={isFrameLocked(frame) ? `${frame.name}, needs SVIP` : frame.name}
+          isChecked={frame === selectedFrame}
+          onPress={() => onSelect(frame)}
           style={[styles.option, frame === selectedFrame && selectedStyle]}
         >
           <FramePreview frame={frame} photo={photo} width={previewWidth} />
           {isFrameLocked(frame) && <LockBadge style={styles.lock} />}
-        </Touchable>
+        </Checkable>
       ))}
     </View>
   );

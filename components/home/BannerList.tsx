@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import type { Alarm } from '@/domain/alarms/alarm';
-import { useAlarmActions } from '@/hooks/useAlarmActions';
+import { useAlarmActions } from '@/hooks/alarms/useAlarmActions';
 import { useAppStore } from '@/hooks/useAppStore';
 
 import { BannerCard } from './BannerCard';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { getGreeting } from '@/domain/greeting';
+import { useIsNarrowPhone } from '@/hooks/layout/useIsNarrowPhone';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 
 import { BannerList } from './BannerList';
 import { NextAlarmText } from './NextAlarmText';
@@ -15,23 +15,23 @@ import { AppText } from '../ui/AppText';
 export function HomeHeader(): ReactElement {
   const greeting = useAppStore((state) => getGreeting(state.now));
   const hasAlarms = useAppStore((state) => state.alarms.length > 0);
-  const isSmallPhone = useIsSmallPhone();
+  const isNarrowPhone = useIsNarrowPhone();
   const weekStrip = hasAlarms && <WeekStrip />;
 
   return (
     <View style={styles.header}>
       <View>
         <View style={styles.titleLine}>
-          <AppText role="heading" variant={isSmallPhone ? 'heading' : 'title'} style={styles.title}>
+          <AppText role="heading" variant={isNarrowPhone ? 'heading' : 'title'} style={styles.title}>
             {greeting}
           </AppText>
           <StreakChip />
         </View>
         <NextAlarmText />
       </View>
-      {/* On a small phone, a banner and the week strip together would push the alarms off the screen. */}
-      <BannerList fallback={isSmallPhone && weekStrip} />
-      {!isSmallPhone && weekStrip}
+      {/* On the smallest phones, a banner and the week strip would push the alarms off the screen. */}
+      <BannerList fallback={isNarrowPhone && weekStrip} />
+      {!isNarrowPhone && weekStrip}
     </View>
   );
 }

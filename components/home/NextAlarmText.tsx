@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { findNextAlarmTime } from '@/domain/alarms/nextAlarm';
 import { formatCountdown } from '@/domain/relativeTime';
 import { useAppStore } from '@/hooks/useAppStore';
-import { selectAreAlarmsReadable } from '@/store/alarmStatus';
+import { selectAreAlarmsReadable, selectCanRing } from '@/store/alarmStatus';
 
 import { AppText } from '../ui/AppText';
 
@@ -12,6 +12,7 @@ export function NextAlarmText(): ReactElement | null {
   const now = useAppStore((state) => state.now);
   const alarms = useAppStore((state) => state.alarms);
   const areAlarmsReadable = useAppStore(selectAreAlarmsReadable);
+  const canRing = useAppStore(selectCanRing);
   if (!areAlarmsReadable) return null;
 
   const nextAlarmTime = findNextAlarmTime(alarms);
@@ -20,6 +21,7 @@ export function NextAlarmText(): ReactElement | null {
       <AppText color="textSecondary">{alarms.length === 0 ? 'No alarms set' : 'All alarms are off'}</AppText>
     );
   }
+  if (!canRing) return <AppText color="textSecondary">Nothing will ring yet</AppText>;
 
   return (
     <AppText color="textSecondary">

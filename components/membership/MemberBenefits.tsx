@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { unlocksFeature } from '@/domain/membership/featureAccess';
+import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 
 import { describePlan } from './membershipText';
 import { PAID_FEATURES } from './paidFeatures';

@@ -5,7 +5,7 @@ import type { TransactionKind } from '@/store/membershipSlice';
 
 import { MemberBenefits } from './MemberBenefits';
 import { CANCEL_SUBSCRIPTION_REMINDER, TIER_NAMES } from './membershipText';
-import { Confetti } from '../photos/Confetti';
+import { Confetti } from '../ui/Confetti';
 import { Notice } from '../ui/Notice';
 
 export interface CompletedTransaction {

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { type PaidFeature, unlocksFeature } from '@/domain/membership/featureAccess';
 import { findDefaultProduct, listOfferedProductIds, type ProductId } from '@/domain/membership/products';
+import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import { useProducts } from '@/hooks/useProducts';
 import { selectFeatureAccess, selectHasSubscription } from '@/store/membershipSlice';
 

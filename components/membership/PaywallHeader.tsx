@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { useFreeSpace } from '@/hooks/layout/useFreeSpace';
 
 import { AppText } from '../ui/AppText';
 import { RoundButton } from '../ui/RoundButton';
@@ -19,12 +21,17 @@ const MIN_SCENE_HEIGHT = 90;
 const MAX_SCENE_HEIGHT = 200;
 
 export function PaywallHeader({ isCompact, onClose }: PaywallHeaderProps): ReactElement {
-  const { height } = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
-  const freeHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const freeHeight = useFreeSpace(RESERVED_HEIGHT).height;
 
   if (isCompact || freeHeight < MIN_SCENE_HEIGHT) {
-    return <ScreenHeader title="Panda club" exitButton="close" onExit={onClose} />;
+    return (
+      <ScreenHeader
+        title="Panda club"
+        exitButton="close"
+        onExit={onClose}
+        action={!isCompact && <Scene name="twoHand" height={MIN_TOUCH_SIZE} />}
+      />
+    );
   }
 
   return (
@@ -41,5 +48,6 @@ export function PaywallHeader({ isCompact, onClose }: PaywallHeaderProps): React
 }
 
 const styles = StyleSheet.create({
-  closeButton: { position: 'absolute' },
+  // On a narrow phone the illustration overlaps the button and would take its touches.
+  closeButton: { position: 'absolute', zIndex: 1 },
 });

@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +8,7 @@ import { useColors } from '@/hooks/useColors';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Touchable } from '../ui/Touchable';
+import { Checkable } from '../ui/Checkable';
 
 interface PlanPickerProps {
   /** A plan has no `price` while it is loading. */
@@ -29,24 +28,19 @@ const PLAN_TEXTS: Record<ProductId, { name: string; period: string }> = {
 export function PlanPicker({ plans, selectedId, disabled, onSelect }: PlanPickerProps): ReactElement {
   const colors = useColors();
 
-  function selectPlan(productId: ProductId): void {
-    void selectionAsync();
-    onSelect(productId);
-  }
-
   return (
     <View role="radiogroup" aria-label="Plans" style={styles.plans}>
       {plans.map(({ id, price }) => {
         const { name, period } = PLAN_TEXTS[id];
         const isSelected = id === selectedId;
         return (
-          <Touchable
+          <Checkable
             key={id}
             role="radio"
-            aria-label={`${name}, ${period}, ${price ?? 'price loading'}`}
-            aria-checked={isSelected}
+            label={`${name}, ${period}, ${price ?? 'price loading'}`}
+            isChecked={isSelected}
             disabled={disabled}
-            onPress={() => selectPlan(id)}
+            onPress={() => onSelect(id)}
             style={styles.plan}
           >
             <Card
@@ -66,7 +60,7 @@ export function PlanPicker({ plans, selectedId, disabled, onSelect }: PlanPicker
                 <View style={[styles.pricePlaceholder, { backgroundColor: colors.outlineVariant }]} />
               )}
             </Card>
-          </Touchable>
+          </Checkable>
         );
       })}
     </View>

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-
+import type { TransactionProblem } from './transactionProblems';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { DialogCard } from '../ui/DialogCard';
 import { Scene } from '../ui/Scene';
 
-interface TransactionProblemDialogProps {
-  title: string;
-  message: string;
+interface TransactionProblemDialogProps extends TransactionProblem {
   onDismiss: () => void;
 }
 
@@ -18,15 +16,14 @@ export function TransactionProblemDialog({
   message,
   onDismiss,
 }: TransactionProblemDialogProps): ReactElement {
-  useAnnouncement(title);
-
   return (
-    <Dialog title={title} onDismiss={onDismiss}>
-      <Scene name="error" height={120} />
-      <AppText color="textSecondary" align="center">
-        {message}
-      </AppText>
-      <Button label="OK" onPress={onDismiss} />
+    <Dialog onDismiss={onDismiss}>
+      <DialogCard title={title} actions={<Button label="OK" onPress={onDismiss} />}>
+        <Scene name="error" height={120} />
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      </DialogCard>
     </Dialog>
   );
 }

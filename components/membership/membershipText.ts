@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 
 import type { Entitlement, Tier } from '@/domain/membership/entitlement';
 import { getPlanStatus, RENEWAL_GRACE_DAYS } from '@/domain/membership/planStatus';
-import { type Product, PRODUCT_TIERS } from '@/domain/membership/products';
+import type { Product, ProductId } from '@/domain/membership/products';
 
 export interface PlanDescription {
   name: string;
@@ -17,6 +17,13 @@ export const TIER_NAMES: Record<Tier, string> = { free: 'Free', vip: 'VIP', svip
 /** Buying a lifetime plan does not end a subscription, and an app cannot cancel one. */
 export const CANCEL_SUBSCRIPTION_REMINDER =
   "Cancel your yearly VIP in your store account, so that it doesn't renew.";
+
+const BUY_ACTIONS: Record<ProductId, string> = {
+  annualVip: 'Buy VIP',
+  lifetimeVip: 'Buy lifetime VIP',
+  lifetimeSvip: 'Buy SVIP',
+  svipUpgrade: 'Upgrade',
+};
 
 export function describePlan(entitlement: Entitlement, now: Date): PlanDescription {
   const status = getPlanStatus(entitlement, now);
@@ -48,8 +55,7 @@ export function describePlan(entitlement: Entitlement, now: Date): PlanDescripti
 }
 
 export function formatBuyLabel({ id, price }: Product): string {
-  const action = id === 'svipUpgrade' ? 'Upgrade' : `Buy ${TIER_NAMES[PRODUCT_TIERS[id]]}`;
-  return `${action} · ${price}${id === 'annualVip' ? ' a year' : ''}`;
+  return `${BUY_ACTIONS[id]} · ${price}${id === 'annualVip' ? ' a year' : ''}`;
 }
 
 export function formatProductTerms({ id, price }: Product, hasSubscription: boolean): string {

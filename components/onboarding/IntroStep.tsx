@@ -57,7 +57,6 @@ export function IntroStep({ onNext }: IntroStepProps): ReactElement {
 
   return (
     <Screen
-      isScrollable={false}
       header={
         <View style={styles.header}>
           <AppText variant="heading">Pandawn</AppText>
@@ -74,26 +73,27 @@ export function IntroStep({ onNext }: IntroStepProps): ReactElement {
           )}
         </>
       }
-    >
-      <ScrollView
-        ref={pagerRef}
-        testID="intro-pager"
-        horizontal
-        pagingEnabled
-        tabIndex={0}
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={16}
-        onScroll={(event) => handleScroll(event.nativeEvent)}
-      >
-        {PANELS.map((panel) => (
-          <View key={panel.scene} style={[styles.page, { width }]}>
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panel}>
-              <SceneMessage {...panel} titleVariant="title" />
-            </ScrollView>
-          </View>
-        ))}
-      </ScrollView>
-    </Screen>
+      renderScrollView={() => (
+        <ScrollView
+          ref={pagerRef}
+          testID="intro-pager"
+          horizontal
+          pagingEnabled
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={16}
+          onScroll={(event) => handleScroll(event.nativeEvent)}
+        >
+          {PANELS.map((panel) => (
+            <View key={panel.scene} style={[styles.page, { width }]}>
+              <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panel}>
+                <SceneMessage {...panel} titleVariant="title" />
+              </ScrollView>
+            </View>
+          ))}
+        </ScrollView>
+      )}
+    />
   );
 }
 

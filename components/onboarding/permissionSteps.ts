@@ -41,7 +41,7 @@ export const PERMISSION_STEPS: readonly PermissionStepContent[] = [
     scene: 'alarm',
     title: 'Let me wake you',
     purpose: "Your phone's own alarms ring on time, even on silent or Do Not Disturb.",
-    subject: 'alarms',
+    subject: 'this permission',
     consequence: "You'll get notifications instead, and on silent they only vibrate.",
     grantedTitle: 'Alarms are allowed',
     refusedTitle: "Alarms aren't allowed",

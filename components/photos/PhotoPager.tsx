@@ -6,14 +6,14 @@ import { SPACING } from '@/constants/layout';
 import { formatTime } from '@/domain/clockTime';
 import { getTilt } from '@/domain/photos/tilt';
 import { getCaptureTime, type WakePhoto } from '@/domain/photos/wakePhoto';
+import { useFittedWidth } from '@/hooks/layout/useFittedWidth';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useFittedWidth } from '@/hooks/useFittedWidth';
 
-import { PageStepper } from './PageStepper';
-import { SwipeArea } from './SwipeArea';
 import { FramedPhoto } from '../frames/FramedPhoto';
 import { AppText } from '../ui/AppText';
+import { PageStepper } from '../ui/PageStepper';
+import { SwipeArea } from '../ui/SwipeArea';
 
 interface PhotoPagerProps {
   photos: WakePhoto[];

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { formatStreakComment } from '@/domain/photos/photoText';
+import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
 import { selectBestStreak, selectStreak } from '@/store/photos/selectors';
 
 import { AppText } from '../ui/AppText';

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { TINTS } from '@/constants/colors';
-import { useCamera } from '@/hooks/useCamera';
+import { useCamera } from '@/hooks/camera/useCamera';
 
 import { ChallengeScreen } from '../challenge/ChallengeScreen';
 import { Footnote } from '../challenge/Footnote';
 import { Button } from '../ui/Button';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { Tag } from '../ui/Tag';
 
 interface PracticeAttemptProps {
   isTwoHand: boolean;
@@ -38,8 +37,7 @@ export function PracticeAttempt({
           <Button
             variant="secondary"
             label={isTwoHand ? 'Try one hand' : 'Try two hands'}
-            accessory={isTwoHandLocked && <Tag icon="lock-closed" label="SVIP" />}
-            accessibilityHint={isTwoHandLocked ? 'Needs SVIP. Opens Membership.' : undefined}
+            missingTier={isTwoHandLocked ? 'SVIP' : undefined}
             onPress={onToggleTwoHand}
           />
         )

@@ -7,11 +7,12 @@ import { FONTS, TEXT_VARIANTS } from '@/constants/typography';
 import { EMERGENCY_SENTENCE, matchesEmergencySentence } from '@/domain/ringing/emergencyStop';
 import { useColors } from '@/hooks/useColors';
 
-import { FieldError } from '../editor/FieldError';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
+import { DialogCard } from '../ui/DialogCard';
+import { FieldError } from '../ui/FieldError';
 import { TextButton } from '../ui/TextButton';
 
 interface EmergencyStopDialogProps {
@@ -32,36 +33,39 @@ export function EmergencyStopDialog({ onConfirm, onDismiss }: EmergencyStopDialo
   }
 
   return (
-    <Dialog title="Stop without a photo?" onDismiss={onDismiss}>
-      <AppText color="textSecondary" align="center">
-        This alarm will count as missed. To stop it, type this sentence.
-      </AppText>
-      <Card variant="flat" tint={TINTS.yellow} style={styles.sentence}>
-        <AppText variant="bodyBold" align="center">
-          {EMERGENCY_SENTENCE}
+    <Dialog onDismiss={onDismiss}>
+      {/* The buttons scroll: above a keyboard, pinned ones would leave no room for the sentence. */}
+      <DialogCard title="Stop without a photo?">
+        <AppText color="textSecondary" align="center">
+          It will count as missed. Type this:
         </AppText>
-      </Card>
-      <TextInput
-        aria-label="Type the sentence"
-        placeholder="Type the sentence"
-        placeholderTextColor={colors.textSecondary}
-        // Uncontrolled, so that typing never waits for the JavaScript thread, which is analyzing frames.
-        onChangeText={setTypedText}
-        onSubmitEditing={submitSentence}
-        multiline
-        submitBehavior="blurAndSubmit"
-        enterKeyHint="done"
-        selectionColor={colors.progress}
-        autoComplete="off"
-        maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
-        style={[
-          styles.input,
-          { color: colors.text, borderColor: hasError ? colors.errorText : colors.outline },
-        ]}
-      />
-      {hasError && <FieldError message="That's not quite it. Check each word." />}
-      <Button variant="destructive" label="Stop alarm" onPress={submitSentence} />
-      <TextButton label="Keep trying" onPress={onDismiss} />
+        <Card variant="flat" tint={TINTS.yellow} style={styles.sentence}>
+          <AppText variant="bodyBold" align="center">
+            {EMERGENCY_SENTENCE}
+          </AppText>
+        </Card>
+        <TextInput
+          aria-label="Type the sentence"
+          placeholder="Type the sentence"
+          placeholderTextColor={colors.textSecondary}
+          // Uncontrolled, so that typing never waits for the JavaScript thread, which is analyzing frames.
+          onChangeText={setTypedText}
+          onSubmitEditing={submitSentence}
+          multiline
+          submitBehavior="blurAndSubmit"
+          enterKeyHint="done"
+          selectionColor={colors.progress}
+          autoComplete="off"
+          maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
+          style={[
+            styles.input,
+            { color: colors.text, borderColor: hasError ? colors.errorText : colors.outline },
+          ]}
+        />
+        {hasError && <FieldError message="That's not quite it. Check each word." />}
+        <Button variant="destructive" label="Stop alarm" onPress={submitSentence} />
+        <TextButton label="Keep trying" onPress={onDismiss} />
+      </DialogCard>
     </Dialog>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TINTS } from '@/constants/colors';
-import { useQuietSeconds } from '@/hooks/useQuietSeconds';
+import { useQuietSeconds } from '@/hooks/ringing/useQuietSeconds';
 
 import { Footnote, FOOTNOTE_HEIGHT } from '../challenge/Footnote';
 

@@ -33,8 +33,8 @@ const PERMISSION_ROWS: readonly PermissionRowProps[] = [
   {
     kind: 'backgroundActivity',
     icon: 'battery-half-outline',
-    title: 'Battery use',
-    consequence: 'Restricting it can stop alarms',
+    title: 'Run in background',
+    consequence: 'Battery limits can stop alarms',
   },
   { kind: 'camera', icon: 'camera-outline', title: 'Camera', consequence: 'Needed to stop an alarm' },
 ];

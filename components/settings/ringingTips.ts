@@ -8,7 +8,7 @@ interface RingingTip {
 
 /** Applies in notification mode. */
 export const SILENT_MODE_TIP: RingingTip = {
-  icon: 'volume-high',
+  icon: 'volume-mute',
   title: 'Turn silent mode off before bed',
   message: 'Your alarms arrive as notifications, which only vibrate on silent.',
 };

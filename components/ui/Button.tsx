@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
@@ -8,17 +8,19 @@ import { useColors } from '@/hooks/useColors';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { getRaisedStyle, PRESSED_RAISED_STYLE } from './outlineStyles';
+import { Tag } from './Tag';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'destructive';
+export type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'success';
 
 interface ButtonProps {
   label: string;
+  /** Replaces a shortened `label` for screen readers. */
+  accessibleName?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
-  /** Shown after the label, such as a `Tag`. */
-  accessory?: ReactNode;
-  accessibilityHint?: string;
+  /** The tier that the user lacks for this action. It shows a lock, and `onPress` must open Membership. */
+  missingTier?: 'VIP' | 'SVIP';
   /** Shows a spinner in place of the icon and ignores presses. */
   isBusy?: boolean;
   disabled?: boolean;
@@ -29,15 +31,16 @@ const VARIANT_COLORS: Record<ButtonVariant, { fill: ColorName; content: ColorNam
   primary: { fill: 'primary', content: 'onPrimary', border: 'onPrimary' },
   secondary: { fill: 'surface', content: 'text', border: 'outline' },
   destructive: { fill: 'destructive', content: 'onDestructive', border: 'onPrimary' },
+  success: { fill: 'successFill', content: 'onPrimary', border: 'onPrimary' },
 };
 
 export function Button({
   label,
+  accessibleName = label,
   onPress,
   variant = 'primary',
   icon,
-  accessory,
-  accessibilityHint,
+  missingTier,
   isBusy = false,
   disabled = false,
   style,
@@ -48,9 +51,9 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibleName}
       aria-busy={isBusy}
-      accessibilityHint={accessibilityHint}
+      accessibilityHint={missingTier && `Needs ${missingTier}. Opens Membership.`}
       disabled={disabled || isBusy}
       onPress={() => onPress()}
       style={({ pressed }) => [
@@ -58,7 +61,7 @@ export function Button({
         getRaisedStyle(colors),
         { backgroundColor: colors[fill], borderColor: colors[border] },
         pressed && PRESSED_RAISED_STYLE,
-        disabled && styles.disabled,
+        disabled && variant !== 'success' && styles.disabled,
         style,
       ]}
     >
@@ -67,7 +70,7 @@ export function Button({
       <AppText variant="button" color={content} align="center" style={styles.label}>
         {label}
       </AppText>
-      {accessory}
+      {missingTier && <Tag icon="lock-closed" label={missingTier} />}
     </Pressable>
   );
 }

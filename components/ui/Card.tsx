@@ -28,6 +28,8 @@ export function Card({
 
   return (
     <View
+      // Fabric would otherwise reparent the children, during the touch, when a press adds its transform.
+      collapsable={false}
       style={[
         styles.card,
         outlineStyle,

@@ -1,12 +1,13 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
 import { INK } from '@/constants/colors';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH } from '@/constants/layout';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
+
+import { Checkable } from './Checkable';
 
 interface ChipProps {
   label: string;
@@ -23,26 +24,25 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
     ? { backgroundColor: colors.primary, borderColor: INK }
     : { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant };
 
-  function handlePress(): void {
-    void selectionAsync();
-    onPress();
-  }
-
   return (
-    <PaperChip
-      selected={isSelected}
-      showSelectedCheck={false}
-      maxFontSizeMultiplier={LABEL_MAX_SCALE}
-      onPress={handlePress}
-      style={[styles.chip, chipColors]}
-      textStyle={[LABEL_FONT, styles.label, { color: isSelected ? colors.onPrimary : colors.text }]}
-    >
-      {label}
-    </PaperChip>
+    <Checkable role="radio" label={label} isChecked={isSelected} onPress={onPress}>
+      {/* Paper's chip only draws, because it cannot report a checked state. */}
+      <View aria-hidden style={styles.drawing}>
+        <PaperChip
+          accessibilityRole="none"
+          maxFontSizeMultiplier={LABEL_MAX_SCALE}
+          style={[styles.chip, chipColors]}
+          textStyle={[LABEL_FONT, styles.label, { color: isSelected ? colors.onPrimary : colors.text }]}
+        >
+          {label}
+        </PaperChip>
+      </View>
+    </Checkable>
   );
 }
 
 const styles = StyleSheet.create({
+  drawing: { pointerEvents: 'none' },
   chip: {
     borderRadius: 15,
     borderTopRightRadius: 12,

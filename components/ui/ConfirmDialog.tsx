@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { Dialog } from './Dialog';
+import { DialogCard } from './DialogCard';
 import { TextButton } from './TextButton';
 
 interface ConfirmDialogProps {
@@ -25,12 +26,20 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   return (
-    <Dialog title={title} onDismiss={onCancel}>
-      <AppText color="textSecondary" align="center">
-        {message}
-      </AppText>
-      <Button variant={confirmVariant} label={confirmLabel} onPress={onConfirm} />
-      <TextButton label={cancelLabel} onPress={onCancel} />
+    <Dialog onDismiss={onCancel}>
+      <DialogCard
+        title={title}
+        actions={
+          <>
+            <Button variant={confirmVariant} label={confirmLabel} onPress={onConfirm} />
+            <TextButton label={cancelLabel} onPress={onCancel} />
+          </>
+        }
+      >
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      </DialogCard>
     </Dialog>
   );
 }

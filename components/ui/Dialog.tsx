@@ -1,21 +1,31 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, use, useEffect } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { CORNERS, SPACING } from '@/constants/layout';
 
-import { AppText } from './AppText';
-import { Card } from './Card';
+import { DialogHostContext } from './DialogHost';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface DialogProps {
-  title: string;
   /** Called for a tap outside the dialog and for Android Back. */
   onDismiss: () => void;
+  /** Must render a `DialogCard`. */
   children: ReactNode;
 }
 
+const MAX_WIDTH = 336;
+const MARGIN = SPACING.md;
+
 /** Open for as long as it is mounted. It renders in a portal, outside the screen's navigation context. */
-export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({ onDismiss, children }: DialogProps): ReactElement {
+  const registerDialog = use(DialogHostContext);
+  // Not `maxWidth`: on iOS, Paper applies that to an inner view, which it does not centre.
+  const width = Math.min(MAX_WIDTH, useSafeAreaFrame().width - 2 * MARGIN);
+
+  useEffect(() => registerDialog(), [registerDialog]);
+
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -25,21 +35,11 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
             onDismiss={onDismiss}
             overlayAccessibilityLabel="Close dialog"
             style={styles.wrapper}
-            contentContainerStyle={styles.surface}
+            contentContainerStyle={[styles.surface, { width }]}
           >
-            <Card role="dialog" aria-label={title} style={styles.card}>
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                <AppText role="heading" variant="heading" align="center">
-                  {title}
-                </AppText>
-                {children}
-              </ScrollView>
-            </Card>
+            {children}
           </Modal>
+          <DoubleTapGuard />
         </View>
       </KeyboardAvoidingView>
     </Portal>
@@ -48,8 +48,6 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  wrapper: { alignItems: 'center', padding: SPACING.md },
-  surface: { ...CORNERS.card, width: '100%', maxWidth: 336, flexShrink: 1 },
-  card: { flexShrink: 1, padding: 0 },
-  content: { gap: SPACING.md, padding: SPACING.lg },
+  wrapper: { alignItems: 'center', padding: MARGIN },
+  surface: { ...CORNERS.card, flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/layout';
-import { useIsSmallPhone } from '@/hooks/useIsSmallPhone';
+import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 
 import { AppText } from './AppText';
 import { Scene, type SceneName } from './Scene';

@@ -1,28 +1,31 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OUTLINE_WIDTH, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
+import { useScrollEdges } from '@/hooks/layout/useScrollEdges';
 import { useColors } from '@/hooks/useColors';
+
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface ScreenProps {
   /** Pinned above the content. */
   header?: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
-  /** When false, `children` fill the free space with no margin, as a list or a pager needs. */
-  isScrollable?: boolean;
+  /** Replaces the default scroll view and `children` with a list or a pager, which has no page margin. */
+  renderScrollView?: (scrollProps: ScrollViewProps) => ReactElement;
   scrollRef?: Ref<ScrollView>;
   background?: 'background' | 'surface';
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The page layout: safe areas, margins, scrolling and keyboard avoidance. */
 export function Screen({
   header,
   footer,
-  isScrollable = true,
+  renderScrollView,
   scrollRef,
   background = 'background',
   children,
@@ -30,42 +33,35 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-
-  const hasOverflow = Math.round(contentHeight) > Math.round(viewportHeight);
-  const dividerColor = hasOverflow ? colors.outlineVariant : 'transparent';
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const { scrollProps, headerStyle, footerStyle } = useScrollEdges();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors[background] }]}>
-      <View
-        style={[styles.fill, { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom }]}
-      >
-        {header && <View style={styles.header}>{header}</View>}
-        {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={hasOverflow ? 0 : undefined}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
-          >
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+    >
+      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+        {header && <View style={[styles.header, headerStyle]}>{header}</View>}
+        {renderScrollView ? (
+          <View style={styles.fill}>{renderScrollView(scrollProps)}</View>
+        ) : (
+          <ScrollView ref={scrollRef} {...scrollProps} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={[styles.footer, { borderTopColor: dividerColor }]}>{footer}</View>}
+        {footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
       </View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { paddingHorizontal: SPACING.page, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  header: { paddingHorizontal: SPACING.page, paddingTop: 10, paddingBottom: SPACING.xs },
   content: {
     flexGrow: 1,
     gap: SPACING.md,
@@ -78,6 +74,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.page,
     paddingTop: 10,
     paddingBottom: SPACING.md,
-    borderTopWidth: OUTLINE_WIDTH,
   },
 });

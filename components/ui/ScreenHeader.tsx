@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { useIsNarrowPhone } from '@/hooks/layout/useIsNarrowPhone';
 
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
@@ -26,10 +27,17 @@ export function ScreenHeader({
   onExit,
   action,
 }: ScreenHeaderProps): ReactElement {
+  const isNarrowPhone = useIsNarrowPhone();
+
   return (
     <View style={styles.header}>
       <RoundButton {...EXIT_BUTTONS[exitButton]} onPress={onExit} />
-      <AppText role="heading" variant="heading" align="center" style={styles.title}>
+      <AppText
+        role="heading"
+        variant={isNarrowPhone ? 'button' : 'heading'}
+        align="center"
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.action}>{action}</View>

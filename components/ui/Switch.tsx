@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -7,7 +6,7 @@ import { INK, PAPER } from '@/constants/colors';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
 
-import { Touchable } from './Touchable';
+import { Checkable } from './Checkable';
 
 interface SwitchProps {
   /** Read by screen readers; not shown. */
@@ -31,23 +30,18 @@ export function Switch({ label, value, onValueChange }: SwitchProps): ReactEleme
     ? { backgroundColor: colors.successFill, borderColor: INK }
     : { backgroundColor: colors.surfaceVariant, borderColor: colors.outline };
 
-  function handlePress(): void {
-    void selectionAsync();
-    onValueChange(!value);
-  }
-
   return (
-    <Touchable
+    <Checkable
       role="switch"
-      aria-label={label}
-      aria-checked={value}
-      onPress={handlePress}
+      label={label}
+      isChecked={value}
+      onPress={() => onValueChange(!value)}
       style={styles.target}
     >
       <View style={[styles.track, trackColors]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
-    </Touchable>
+    </Checkable>
   );
 }
 

@@ -16,7 +16,7 @@ test('saves a time from taps near the numbers of the dial', async ({ page }) => 
   await openApp(page);
   await openTimePicker(page);
 
-  await pressControl(page, 'PM');
+  await pressControl(page, 'PM', 'radio');
   await tapDial(page, 11.8);
   await tapDial(page, 6.2);
   await pressControl(page, 'Set time');
@@ -60,6 +60,15 @@ test('deletes an alarm with a swipe, and it stays deleted after a restart', asyn
   await page.reload();
 
   await expect(page.getByText('Add your first alarm.')).toBeVisible();
+});
+
+test('closes a swiped card when another is swiped', async ({ page }) => {
+  await openApp(page, (device) => seedAlarms(device, buildAlarms(2)));
+  await swipeCardLeft(page, /^7:00/);
+
+  await swipeCardLeft(page, /^7:05/);
+
+  await expect(page.getByRole('button', { name: /^7:00/ })).toBeInViewport({ ratio: 1 });
 });
 
 test('scrolls to the last of 40 alarms', async ({ page }) => {

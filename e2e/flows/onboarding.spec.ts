@@ -13,3 +13,11 @@ test('scrolling sideways turns the page of the introduction', async ({ page }) =
 
   await expect(page.getByLabel('Page 2 of 3')).toBeVisible();
 });
+
+test('a double tap does not request the permission of the next step', async ({ page }) => {
+  await openApp(page, (device) => seedOnboarding(device, 'camera'));
+
+  await page.getByRole('button', { name: 'Continue' }).dblclick({ delay: 50 });
+
+  await expect(page.getByText('Without notifications')).toBeVisible();
+});

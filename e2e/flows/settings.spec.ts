@@ -28,3 +28,11 @@ test('a test alarm rings until a V-sign stops it', async ({ page }) => {
 
   await expect(page.getByRole('tab', { name: 'Alarms' })).toBeVisible();
 });
+
+test('a double tap on "Erase my face and photos" does not answer its confirmation', async ({ page }) => {
+  await openSettings(page);
+
+  await page.getByRole('button', { name: 'Erase my face and photos' }).dblclick({ delay: 50 });
+
+  await expect(page.getByText('Erase your face and photos?')).toBeVisible();
+});

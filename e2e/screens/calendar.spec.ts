@@ -11,21 +11,21 @@ import { inspectScreen } from '../support/inspectScreen';
 import { pressControl } from '../support/openApp';
 import { JANUARY_PHOTOS, openCalendar } from '../support/photos';
 
-test('calendar with photos', async ({ page }) => {
+test('calendar: photos', async ({ page }) => {
   await openCalendar(page, (device) => seedPhotos(device, JANUARY_PHOTOS));
 
   await expect(page.getByLabel('12 day streak')).toBeVisible();
   await inspectScreen(page, 'calendar-photos');
 });
 
-test('calendar with no wake-ups this month', async ({ page }) => {
+test('calendar: no wake-ups this month', async ({ page }) => {
   await openCalendar(page);
 
   await expect(page.getByText('No wake-ups yet this month.')).toBeVisible();
   await inspectScreen(page, 'calendar-empty');
 });
 
-test('calendar on an earlier month with no wake-ups', async ({ page }) => {
+test('calendar: an earlier month with no wake-ups', async ({ page }) => {
   await openCalendar(page, (device) => seedPhotos(device, JANUARY_PHOTOS));
 
   await pressControl(page, 'Previous month');
@@ -34,7 +34,7 @@ test('calendar on an earlier month with no wake-ups', async ({ page }) => {
   await inspectScreen(page, 'calendar-earlier-month');
 });
 
-test('calendar with six rows, missed alarms and a missing file', async ({ page }) => {
+test('calendar: six rows, missed alarms and a missing file', async ({ page }) => {
   await openCalendar(page, (device) => {
     device.localization.formats.firstWeekday = 7;
     seedPlan(device, 'lifetimeSvip');
@@ -52,7 +52,7 @@ test('calendar with six rows, missed alarms and a missing file', async ({ page }
   await inspectScreen(page, 'calendar-missed');
 });
 
-test('calendar with an unreadable month', async ({ page }) => {
+test('calendar: an unreadable month', async ({ page }) => {
   await openCalendar(page, (device) => {
     seedPhotos(device, JANUARY_PHOTOS);
     device.storage.values.set(getPhotoCollection('2027-01').key, '{"version":2}');

@@ -5,7 +5,7 @@ import { inspectScreen } from '../support/inspectScreen';
 import { openCollage } from '../support/photos';
 
 for (const photoCount of [1, 7, 31, 90]) {
-  test(`collage with a photo count of ${photoCount}`, async ({ page }) => {
+  test(`collage: a photo count of ${photoCount}`, async ({ page }) => {
     await openCollage(page, photoCount);
 
     await expect(page.getByRole('img', { name: `collage: ${photoCount} wake-up` })).toBeVisible();
@@ -13,7 +13,7 @@ for (const photoCount of [1, 7, 31, 90]) {
   });
 }
 
-test('collage with no photos', async ({ page }) => {
+test('collage: no photos', async ({ page }) => {
   await openCollage(page, 0);
 
   await expect(page.getByText('No photos for January')).toBeVisible();

@@ -6,7 +6,7 @@ import { inspectScreen } from '../support/inspectScreen';
 import { openApp, pressControl } from '../support/openApp';
 
 // Playwright's own `test`, because ours fails on the error that React logs here.
-test('a screen that throws', async ({ page }) => {
+test('crash: a screen that throws', async ({ page }) => {
   await openApp(page, (device) => seedPhotos(device, [buildPhoto('2027-01-04T07:00')]));
   await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
   await page.evaluate(() => {

@@ -22,14 +22,14 @@ function openDayAsVip(page: Page) {
   return openDay(page, /^Friday 15/, (device) => seedPlan(device, 'lifetimeVip'));
 }
 
-test('day detail with the album locked', async ({ page }) => {
+test('day detail: the album locked', async ({ page }) => {
   await openDay(page, /^Wednesday 13/);
 
   await expect(page.getByText('7:06 AM', { exact: true })).toBeVisible();
   await inspectScreen(page, 'day-detail-free');
 });
 
-test('day detail with two framed photos', async ({ page }) => {
+test('day detail: two framed photos', async ({ page }) => {
   await openDay(page, /^Saturday 16/, (device) => {
     seedPlan(device, 'lifetimeSvip');
     seedSettings(device, { frameId: 2 });
@@ -41,14 +41,14 @@ test('day detail with two framed photos', async ({ page }) => {
   await inspectScreen(page, 'day-detail-framed');
 });
 
-test('day detail with a missing file', async ({ page }) => {
+test('day detail: a missing file', async ({ page }) => {
   await openDay(page, /^Friday 15/, (device) => device.photoFiles.files.clear());
 
   await expect(page.getByText('no longer on your phone')).toBeVisible();
   await inspectScreen(page, 'day-detail-missing');
 });
 
-test('day detail confirming a deletion that shortens the streak', async ({ page }) => {
+test('day detail: confirming a deletion that shortens the streak', async ({ page }) => {
   await openDay(page, /^Friday 15/);
 
   await pressControl(page, 'Delete photo');
@@ -57,7 +57,7 @@ test('day detail confirming a deletion that shortens the streak', async ({ page 
   await inspectScreen(page, 'day-detail-delete');
 });
 
-test('day detail after a deletion', async ({ page }) => {
+test('day detail: after a deletion', async ({ page }) => {
   await openDay(page, /^Saturday 16/);
 
   await pressControl(page, 'Delete photo');
@@ -67,7 +67,7 @@ test('day detail after a deletion', async ({ page }) => {
   await inspectScreen(page, 'day-detail-deleted');
 });
 
-test('album while saving', async ({ page }) => {
+test('album: while saving', async ({ page }) => {
   await openDayAsVip(page);
   await page.evaluate(() => {
     window.device.album.saveFile = () => new Promise(() => undefined);
@@ -79,7 +79,7 @@ test('album while saving', async ({ page }) => {
   await inspectScreen(page, 'album-saving');
 });
 
-test('album after saving', async ({ page }) => {
+test('album: after saving', async ({ page }) => {
   await openDayAsVip(page);
 
   await pressControl(page, 'Save to album');
@@ -88,7 +88,7 @@ test('album after saving', async ({ page }) => {
   await inspectScreen(page, 'album-saved');
 });
 
-test('album with access denied', async ({ page }) => {
+test('album: access denied', async ({ page }) => {
   await openDayAsVip(page);
   await page.evaluate(() => (window.device.album.isAccessDenied = true));
 
@@ -98,7 +98,7 @@ test('album with access denied', async ({ page }) => {
   await inspectScreen(page, 'album-denied');
 });
 
-test('album after a failure', async ({ page }) => {
+test('album: after a failure', async ({ page }) => {
   await openDayAsVip(page);
   await page.evaluate(() => (window.device.album.isFull = true));
 

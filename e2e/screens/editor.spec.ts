@@ -9,17 +9,17 @@ import { test } from '../support/fixtures';
 import { inspectScreen } from '../support/inspectScreen';
 import { openApp, pressControl } from '../support/openApp';
 
-test('new alarm', async ({ page }) => {
+test('editor: new alarm', async ({ page }) => {
   await openApp(page, ({ clock }) => clock.setTime(new Date('2027-01-21T22:48')));
 
   await pressControl(page, 'Add alarm');
-  await pressControl(page, 'Weekdays');
+  await pressControl(page, 'Weekdays', 'radio');
 
   await expect(page.getByText(/Rings tomorrow, in 8 h/)).toBeVisible();
   await inspectScreen(page, 'editor-new');
 });
 
-test('locked choices and a preview', async ({ page }) => {
+test('editor: locked choices and a preview', async ({ page }) => {
   await openApp(page);
   await pressControl(page, 'Add alarm');
 
@@ -30,7 +30,7 @@ test('locked choices and a preview', async ({ page }) => {
   await inspectScreen(page, 'editor-locked');
 });
 
-test('unlocked choices', async ({ page }) => {
+test('editor: unlocked choices', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page, (device) => {
     seedPlan(device, 'lifetimeSvip');
@@ -44,10 +44,10 @@ test('unlocked choices', async ({ page }) => {
   await inspectScreen(page, 'editor-member');
 });
 
-test('invalid draft', async ({ page }) => {
+test('editor: invalid draft', async ({ page }) => {
   await openApp(page);
   await pressControl(page, 'Add alarm');
-  await pressControl(page, 'Custom');
+  await pressControl(page, 'Custom', 'radio');
   await page.getByRole('textbox', { name: 'Label' }).fill('Catch the early train to Leeds');
 
   await pressControl(page, 'Save');
@@ -56,7 +56,7 @@ test('invalid draft', async ({ page }) => {
   await inspectScreen(page, 'editor-invalid');
 });
 
-test('alarm beyond the limit', async ({ page }) => {
+test('editor: alarm beyond the limit', async ({ page }) => {
   await openApp(page, (device) => seedAlarms(device, buildAlarms(4, { hour: 10 })));
 
   await pressControl(page, /Every day, locked/);
@@ -65,10 +65,10 @@ test('alarm beyond the limit', async ({ page }) => {
   await inspectScreen(page, 'editor-over-limit');
 });
 
-test('discard dialog', async ({ page }) => {
+test('editor: discard dialog', async ({ page }) => {
   await openApp(page);
   await pressControl(page, 'Add alarm');
-  await pressControl(page, 'Daily');
+  await pressControl(page, 'Daily', 'radio');
 
   await pressControl(page, 'Cancel');
 
@@ -76,7 +76,7 @@ test('discard dialog', async ({ page }) => {
   await inspectScreen(page, 'editor-discard');
 });
 
-test('12-hour dial on the minutes', async ({ page }) => {
+test('editor: 12-hour dial on the minutes', async ({ page }) => {
   await openApp(page);
   await openTimePicker(page);
 
@@ -87,7 +87,7 @@ test('12-hour dial on the minutes', async ({ page }) => {
   await inspectScreen(page, 'editor-dial-12');
 });
 
-test('24-hour dial', async ({ page }) => {
+test('editor: 24-hour dial', async ({ page }) => {
   await openApp(page, ({ localization }) => {
     localization.formats.uses24HourClock = true;
   });
@@ -100,7 +100,7 @@ test('24-hour dial', async ({ page }) => {
   await inspectScreen(page, 'editor-dial-24');
 });
 
-test('invalid typed time', async ({ page }) => {
+test('editor: invalid typed time', async ({ page }) => {
   await openApp(page);
   await openTimePicker(page);
   await pressControl(page, 'Type the time');

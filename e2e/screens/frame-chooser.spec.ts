@@ -16,7 +16,7 @@ async function openFrameChooser(page: Page, prepareDevice?: (device: FakeService
 }
 
 for (const frameName of ['Plain', 'Bamboo grove', 'Sweet dreams', 'Sunshine', 'Big hug', 'Breakfast']) {
-  test(`frame chooser previewing ${frameName}`, async ({ page }) => {
+  test(`frame chooser: previewing ${frameName}`, async ({ page }) => {
     await openFrameChooser(page, (device) => {
       seedPlan(device, 'lifetimeSvip');
       seedPhotos(device, JANUARY_PHOTOS);
@@ -29,7 +29,7 @@ for (const frameName of ['Plain', 'Bamboo grove', 'Sweet dreams', 'Sunshine', 'B
   });
 }
 
-test('frame chooser with no photo and the frames locked', async ({ page }) => {
+test('frame chooser: no photo and the frames locked', async ({ page }) => {
   await openFrameChooser(page);
 
   await pressControl(page, 'Sunshine, needs SVIP', 'radio');

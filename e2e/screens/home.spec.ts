@@ -43,7 +43,7 @@ function openHome(page: Page, prepareDevice?: (device: FakeServices) => void) {
   });
 }
 
-test('alarms of a member with a streak', async ({ page }) => {
+test('home: alarms of a member with a streak', async ({ page }) => {
   await openHome(page, (device) => {
     seedPlan(device, 'lifetimeSvip');
     seedPhotos(device, buildDailyPhotos('2027-01-21', 12));
@@ -53,14 +53,14 @@ test('alarms of a member with a streak', async ({ page }) => {
   await inspectScreen(page, 'home-alarms');
 });
 
-test('no alarms', async ({ page }) => {
+test('home: no alarms', async ({ page }) => {
   await openHome(page, (device) => seedAlarms(device, []));
 
   await expect(page.getByText('Add your first alarm.')).toBeVisible();
   await inspectScreen(page, 'home-empty');
 });
 
-test('practice invitation', async ({ page }) => {
+test('home: practice invitation', async ({ page }) => {
   await openHome(page, (device) => {
     seedAlarms(device, []);
     seedSettings(device, { practiceInvitationDone: false });
@@ -70,7 +70,7 @@ test('practice invitation', async ({ page }) => {
   await inspectScreen(page, 'home-practice-invitation');
 });
 
-test('longest texts', async ({ page }) => {
+test('home: longest texts', async ({ page }) => {
   await openHome(page, (device) => {
     device.clock.setTime(new Date('2027-01-22T13:05'));
     seedPlan(device, 'lifetimeSvip');
@@ -91,7 +91,7 @@ test('longest texts', async ({ page }) => {
   await inspectScreen(page, 'home-long-text');
 });
 
-test('revealed swipe action', async ({ page }) => {
+test('home: revealed swipe action', async ({ page }) => {
   await openHome(page);
 
   await swipeCardLeft(page, /Work/);
@@ -100,7 +100,7 @@ test('revealed swipe action', async ({ page }) => {
   await inspectScreen(page, 'home-swipe');
 });
 
-test('deletion dialog', async ({ page }) => {
+test('home: deletion dialog', async ({ page }) => {
   await openHome(page);
 
   await swipeCardLeft(page, /Work/);
@@ -110,7 +110,7 @@ test('deletion dialog', async ({ page }) => {
   await inspectScreen(page, 'home-delete');
 });
 
-test('toast after enabling', async ({ page }) => {
+test('home: toast after enabling', async ({ page }) => {
   await openHome(page);
 
   await pressControl(page, /Nap/, 'switch');
@@ -119,7 +119,7 @@ test('toast after enabling', async ({ page }) => {
   await inspectScreen(page, 'home-toast');
 });
 
-test('collapsed banners', async ({ page }) => {
+test('home: collapsed banners', async ({ page }) => {
   await openHome(page, ({ permissions }) => {
     Object.assign(permissions.statuses, { alarms: 'blocked', camera: 'blocked', notifications: 'blocked' });
   });
@@ -128,7 +128,7 @@ test('collapsed banners', async ({ page }) => {
   await inspectScreen(page, 'home-cannot-ring');
 });
 
-test('expanded banners', async ({ page }) => {
+test('home: expanded banners', async ({ page }) => {
   await openApp(page, ({ permissions }) => {
     Object.assign(permissions.statuses, {
       backgroundActivity: 'blocked',
@@ -144,14 +144,14 @@ test('expanded banners', async ({ page }) => {
   await inspectScreen(page, 'home-banners');
 });
 
-test('missed alarm', async ({ page }) => {
+test('home: missed alarm', async ({ page }) => {
   await openHome(page, (device) => seedAlarms(device, [{ ...WORK, nextDueLocal: '2027-01-21T07:00' }]));
 
   await expect(page.getByText('Work at 7:00 AM yesterday.')).toBeVisible();
   await inspectScreen(page, 'home-missed');
 });
 
-test('downgrade', async ({ page }) => {
+test('home: downgrade', async ({ page }) => {
   await openHome(page, (device) => {
     seedAlarms(device, [
       ...buildAlarms(3),
@@ -163,7 +163,7 @@ test('downgrade', async ({ page }) => {
   await inspectScreen(page, 'home-downgrade');
 });
 
-test('silent-mode tip', async ({ page }) => {
+test('home: silent-mode tip', async ({ page }) => {
   await openHome(page, ({ permissions }) => {
     permissions.statuses.alarms = 'unsupported';
   });
@@ -172,7 +172,7 @@ test('silent-mode tip', async ({ page }) => {
   await inspectScreen(page, 'home-silent-mode');
 });
 
-test('scheduling failure', async ({ page }) => {
+test('home: scheduling failure', async ({ page }) => {
   await openHome(page);
   await page.evaluate(() => (window.device.scheduler.isSchedulingFailing = true));
 
@@ -182,14 +182,14 @@ test('scheduling failure', async ({ page }) => {
   await inspectScreen(page, 'home-scheduling-failed');
 });
 
-test('alarms from a newer version', async ({ page }) => {
+test('home: alarms from a newer version', async ({ page }) => {
   await openHome(page, ({ storage }) => storage.values.set(ALARMS_COLLECTION.key, '{"version":99}'));
 
   await expect(page.getByText('Please update Pandawn')).toBeVisible();
   await inspectScreen(page, 'home-unreadable');
 });
 
-test('damaged-data dialog', async ({ page }) => {
+test('home: damaged-data dialog', async ({ page }) => {
   await openHome(page, ({ storage }) => storage.values.set(ALARMS_COLLECTION.key, '{"version":1,"rec'));
 
   await pressControl(page, /Some saved data is damaged/);

@@ -26,7 +26,7 @@ for (const [kind, status, expectedText] of [
   ['camera', 'denied', 'Ask me again'],
   ['notifications', 'undetermined', 'Without notifications'],
   ['notifications', 'blocked', 'Open Settings'],
-  ['alarms', 'undetermined', 'Without alarms'],
+  ['alarms', 'undetermined', 'Without this permission'],
   ['alarms', 'unsupported', 'Turn silent mode off before bed'],
 ] as const) {
   test(`onboarding: ${kind} ${status}`, async ({ page }) => {

@@ -20,7 +20,7 @@ async function openRinging(page: Page, prepareDevice?: (device: FakeServices) =>
   await ringAlarm(page);
 }
 
-test('photo result on the first morning', async ({ page }) => {
+test('photo result: the first morning', async ({ page }) => {
   await openRinging(page);
 
   await pressControl(page, 'One V', 'radio');
@@ -29,7 +29,7 @@ test('photo result on the first morning', async ({ page }) => {
   await inspectScreen(page, 'photo-result-first');
 });
 
-test('photo result with a frame and a best streak', async ({ page }) => {
+test('photo result: a frame and a best streak', async ({ page }) => {
   await openRinging(page, (device) => {
     seedPlan(device, 'lifetimeSvip');
     seedSettings(device, { frameId: 1 });
@@ -42,7 +42,7 @@ test('photo result with a frame and a best streak', async ({ page }) => {
   await inspectScreen(page, 'photo-result-framed');
 });
 
-test('photo result while saving', async ({ page }) => {
+test('photo result: while saving', async ({ page }) => {
   await openRinging(page);
   await page.evaluate(() => {
     window.device.photoFiles.importFile = () => new Promise(() => undefined);
@@ -54,7 +54,7 @@ test('photo result while saving', async ({ page }) => {
   await inspectScreen(page, 'photo-result-saving');
 });
 
-test('photo result with full storage', async ({ page }) => {
+test('photo result: full storage', async ({ page }) => {
   await openRinging(page);
   await page.evaluate(() => (window.device.photoFiles.isFull = true));
 

@@ -45,6 +45,6 @@ test('practice: success', async ({ page }) => {
 test('practice: camera permission denied', async ({ page }) => {
   await openPractice(page, (device) => (device.permissions.statuses.camera = 'denied'));
 
-  await expect(page.getByRole('heading', { name: 'Enable camera in Settings' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Let me see you' })).toBeVisible();
   await inspectScreen(page, 'practice-camera-denied');
 });

@@ -95,7 +95,7 @@ test('ringing: overlapping alarms with no face enrolled', async ({ page }) => {
 
   await ringAlarm(page);
 
-  await expect(page.getByText('No face enrolled: any V counts')).toBeVisible();
+  await expect(page.getByText("Anyone's V-sign counts")).toBeVisible();
   await inspectScreen(page, 'ringing-overlap-gesture-only');
 });
 
@@ -140,7 +140,7 @@ test('ringing: model failed', async ({ page }) => {
 
   await page.evaluate(() => Object.assign(window.device.recognizer, { isFailing: true }));
 
-  await expect(page.getByText("We can't see you just now")).toBeVisible();
+  await expect(page.getByText("Your panda can't see you")).toBeVisible();
   await inspectScreen(page, 'ringing-model-failed');
 });
 

@@ -5,12 +5,15 @@ import { DIAL_RADIUS, OUTER_RING_RADIUS } from '@/domain/clockDial';
 import { pressControl } from './openApp';
 
 export async function swipeCardLeft(page: Page, cardName: string | RegExp) {
-  const card = await page.getByRole('button', { name: cardName }).boundingBox();
-  const y = card!.y + card!.height / 2;
+  const card = page.getByRole('button', { name: cardName });
+  // A hover waits until the card receives pointer events.
+  await card.hover();
+  const bounds = (await card.boundingBox())!;
+  const y = bounds.y + bounds.height / 2;
 
-  await page.mouse.move(card!.x + 200, y);
+  await page.mouse.move(bounds.x + 200, y);
   await page.mouse.down();
-  await page.mouse.move(card!.x + 60, y, { steps: 10 });
+  await page.mouse.move(bounds.x + 60, y, { steps: 10 });
   await page.mouse.up();
 }
 

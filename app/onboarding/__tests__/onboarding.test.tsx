@@ -4,6 +4,7 @@ import type { Settings } from '@/store/settingsSlice';
 import { simulateAndroidBack } from '@/test/androidBack';
 import { completeEnrolment } from '@/test/camera';
 import { createDevice } from '@/test/device';
+import { seedFaceProfile } from '@/test/faces';
 import { seedOnboarding } from '@/test/onboarding';
 import { changeDevice, pressControl, renderApp, restartApp } from '@/test/renderApp';
 
@@ -120,6 +121,15 @@ test('enrolment leads to Home', async () => {
   await completeEnrolment();
 
   expect(screen.getByRole('tab', { name: 'Alarms' })).toBeSelected();
+});
+
+test('a restart does not repeat a saved enrolment', async () => {
+  const device = createOnboardingDevice('enrolment');
+  seedFaceProfile(device);
+
+  await renderApp(device);
+
+  expect(screen.getByText('Nice to meet you!')).toBeOnTheScreen();
 });
 
 test('later launches open Home after enrolment is skipped', async () => {

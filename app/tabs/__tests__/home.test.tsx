@@ -15,7 +15,7 @@ const GYM = buildAlarm({ label: 'Gym', repeat: 'weekdays' });
 const GYM_NAME = '07:00, Gym, Weekdays';
 
 /** Launches on Monday 2027-01-11 at 06:00, with a face enrolled. */
-async function renderHome(alarms: Alarm[], prepareDevice?: (device: FakeServices) => unknown) {
+async function openHome(alarms: Alarm[], prepareDevice?: (device: FakeServices) => unknown) {
   const device = createDevice();
   seedFaceProfile(device);
   seedAlarms(device, alarms);
@@ -26,16 +26,16 @@ async function renderHome(alarms: Alarm[], prepareDevice?: (device: FakeServices
 
 describe('adding an alarm', () => {
   it('invites the user to add a first alarm', async () => {
-    await renderHome([]);
+    await openHome([]);
 
     expect(screen.getByText('Add your first alarm.')).toBeOnTheScreen();
   });
 
   it('acceptance 1: lists a new 07:00 weekdays alarm with avatar 1 and "Weekdays"', async () => {
-    await renderHome([]);
+    await openHome([]);
 
     await pressControl('Add alarm');
-    await pressControl('Weekdays');
+    await pressControl('Weekdays', 'radio');
     await pressControl('Save');
 
     const card = within(screen.getByRole('button', { name: '07:00, Weekdays' }));
@@ -44,7 +44,7 @@ describe('adding an alarm', () => {
   });
 
   it('acceptance 2: opens Membership and creates no fourth alarm for a free user', async () => {
-    const device = await renderHome(buildAlarms(3));
+    const device = await openHome(buildAlarms(3));
 
     await pressControl('Add alarm');
 
@@ -52,8 +52,18 @@ describe('adding an alarm', () => {
     expect(listStoredAlarms(device)).toHaveLength(3);
   });
 
+  it('opens the editor once a purchase has lifted the limit', async () => {
+    await openHome(buildAlarms(3));
+    await pressControl('Add alarm');
+
+    await pressControl(/^Buy/);
+    await pressControl('Done');
+
+    expect(screen.getByText('New alarm')).toBeOnTheScreen();
+  });
+
   it('opens the editor for the third alarm of a free user', async () => {
-    await renderHome(buildAlarms(2));
+    await openHome(buildAlarms(2));
 
     await pressControl('Add alarm');
 
@@ -63,7 +73,7 @@ describe('adding an alarm', () => {
 
 describe('countdown', () => {
   it('counts down to the soonest enabled alarm each minute', async () => {
-    await renderHome([
+    await openHome([
       buildAlarm({ id: 'tomorrow', hour: 5 }),
       buildAlarm({ id: 'off', hour: 6, minute: 30, enabled: false }),
       GYM,
@@ -75,13 +85,21 @@ describe('countdown', () => {
   });
 
   it('shows 7 h from 23:00 to 07:00 on the night that the clocks go forward', async () => {
-    await renderHome([buildAlarm()], ({ clock }) => clock.setTime(new Date('2027-03-27T23:00')));
+    await openHome([buildAlarm()], ({ clock }) => clock.setTime(new Date('2027-03-27T23:00')));
 
     expect(screen.getByText('Next alarm in 7 h')).toBeOnTheScreen();
   });
 
+  it('shows no countdown while the permissions rule out a ring', async () => {
+    await openHome([GYM], ({ permissions }) =>
+      Object.assign(permissions.statuses, { alarms: 'blocked', notifications: 'blocked' }),
+    );
+
+    expect(screen.getByText('Nothing will ring yet')).toBeOnTheScreen();
+  });
+
   it('says when every alarm is off', async () => {
-    await renderHome([buildAlarm({ enabled: false })]);
+    await openHome([buildAlarm({ enabled: false })]);
 
     expect(screen.getByText('All alarms are off')).toBeOnTheScreen();
   });
@@ -89,7 +107,7 @@ describe('countdown', () => {
 
 describe('alarm cards', () => {
   it('follows the device from the 24-hour to the 12-hour clock', async () => {
-    const device = await renderHome([buildAlarm({ hour: 19, minute: 5 })]);
+    const device = await openHome([buildAlarm({ hour: 19, minute: 5 })]);
     expect(screen.getByText('19:05')).toBeOnTheScreen();
 
     device.localization.formats.uses24HourClock = false;
@@ -99,7 +117,7 @@ describe('alarm cards', () => {
   });
 
   it('cancels the trigger of an alarm that is switched off', async () => {
-    const device = await renderHome([GYM]);
+    const device = await openHome([GYM]);
 
     await pressControl(GYM_NAME, 'switch');
 
@@ -108,7 +126,7 @@ describe('alarm cards', () => {
   });
 
   it('says when an alarm that is switched on will ring', async () => {
-    await renderHome([{ ...GYM, enabled: false }]);
+    await openHome([{ ...GYM, enabled: false }]);
 
     await pressControl(GYM_NAME, 'switch');
 
@@ -116,7 +134,7 @@ describe('alarm cards', () => {
   });
 
   it('opens Membership from the switch of an alarm beyond the limit', async () => {
-    await renderHome(buildAlarms(4));
+    await openHome(buildAlarms(4));
 
     await pressControl('07:15, Every day, locked', 'switch');
 
@@ -124,13 +142,13 @@ describe('alarm cards', () => {
   });
 
   it('shows the default avatar in place of a paid one after a downgrade', async () => {
-    await renderHome([buildAlarm({ avatarId: 4 })]);
+    await openHome([buildAlarm({ avatarId: 4 })]);
 
     expect(screen.getByTestId('avatar-1')).toBeOnTheScreen();
   });
 
   it('renders only the first six of 100 alarms at launch', async () => {
-    await renderHome(buildAlarms(100), (device) => seedPlan(device, 'lifetimeVip'));
+    await openHome(buildAlarms(100), (device) => seedPlan(device, 'lifetimeVip'));
 
     expect(screen.getAllByRole('switch')).toHaveLength(6);
   });
@@ -138,7 +156,7 @@ describe('alarm cards', () => {
 
 describe('the Delete accessibility action', () => {
   it('deletes the alarm once confirmed', async () => {
-    const device = await renderHome([GYM]);
+    const device = await openHome([GYM]);
 
     await performAccessibilityAction(screen.getByRole('button', { name: GYM_NAME }), 'delete');
     await pressControl('Delete');
@@ -147,7 +165,7 @@ describe('the Delete accessibility action', () => {
   });
 
   it('keeps the alarm if the user declines', async () => {
-    const device = await renderHome([GYM]);
+    const device = await openHome([GYM]);
 
     await performAccessibilityAction(screen.getByRole('button', { name: GYM_NAME }), 'delete');
     await pressControl('Keep it');
@@ -161,9 +179,14 @@ describe('banners', () => {
   const blockCamera = ({ permissions }: FakeServices) => (permissions.statuses.camera = 'blocked');
   const truncateAlarms = ({ storage }: FakeServices) => storage.values.set(ALARMS_COLLECTION.key, '{"vers');
 
-  it('shows only the most serious banner until the list is expanded', async () => {
-    await renderHome([MISSED_GYM], blockCamera);
+  it('shows only the most serious banner', async () => {
+    await openHome([MISSED_GYM], blockCamera);
+
     expect(screen.queryByText('1 alarm missed')).not.toBeOnTheScreen();
+  });
+
+  it('shows the other banners on request', async () => {
+    await openHome([MISSED_GYM], blockCamera);
 
     await pressControl('1 more to check');
 
@@ -171,7 +194,7 @@ describe('banners', () => {
   });
 
   it('removes a banner on return from system settings', async () => {
-    const device = await renderHome([GYM], blockCamera);
+    const device = await openHome([GYM], blockCamera);
     await pressControl('Allow the camera');
 
     device.permissions.statuses.camera = 'granted';
@@ -181,7 +204,7 @@ describe('banners', () => {
   });
 
   it('names a missed alarm by its label and time', async () => {
-    await renderHome([{ ...GYM, nextDueLocal: '2027-01-11T07:00' }], ({ clock }) =>
+    await openHome([{ ...GYM, nextDueLocal: '2027-01-11T07:00' }], ({ clock }) =>
       clock.setTime(new Date('2027-01-11T09:00')),
     );
 
@@ -189,7 +212,7 @@ describe('banners', () => {
   });
 
   it('removes a dismissed banner', async () => {
-    await renderHome([MISSED_GYM]);
+    await openHome([MISSED_GYM]);
 
     await pressControl('Dismiss: 1 alarm missed');
 
@@ -197,14 +220,14 @@ describe('banners', () => {
   });
 
   it('does not present unreadable alarms as an empty list', async () => {
-    await renderHome([], truncateAlarms);
+    await openHome([], truncateAlarms);
 
     expect(screen.getByText("Your alarms didn't load")).toBeOnTheScreen();
     expect(screen.queryByText(/Add your first alarm|No alarms set/)).not.toBeOnTheScreen();
   });
 
   it('continues without damaged records once confirmed', async () => {
-    await renderHome([], truncateAlarms);
+    await openHome([], truncateAlarms);
 
     await pressControl('Some saved data is damaged');
     await pressControl('Carry on');

@@ -40,7 +40,7 @@ describe('a permission row', () => {
 
     await openSettings(device);
 
-    expect(screen.queryByText('Full-screen alerts')).toBeNull();
+    expect(screen.queryByText('Full-screen alerts')).not.toBeOnTheScreen();
   });
 });
 

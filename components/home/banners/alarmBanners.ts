@@ -3,6 +3,7 @@ import type { Alarm } from '@/domain/alarms/alarm';
 import { getTimePart, toInstant } from '@/domain/alarms/localDateTime';
 import { formatTime } from '@/domain/clockTime';
 import { ACCESS_BY_TIER } from '@/domain/membership/featureAccess';
+import { pluralizeNoun } from '@/domain/photos/photoText';
 import { formatRelativeDay } from '@/domain/relativeTime';
 import {
   selectDisabledAlarms,
@@ -60,7 +61,7 @@ export function findMissedAlarmBanner(state: AppState, actions: BannerActions): 
     kind: 'warning',
     icon: 'bed-outline',
     title: `${formatAlarmCount(sessions.length)} missed`,
-    message: `${alarm} ${formatRelativeDay(toInstant(dueLocal), state.now)}${earlierAlarms}. Didn't hear it? Tap to check your settings.`,
+    message: `${alarm} ${formatRelativeDay(toInstant(dueLocal), state.now)}${earlierAlarms}. Tap to check your settings.`,
     onPress: () => actions.navigation.navigate('Tabs', { screen: 'Settings' }),
     onDismiss: () => state.acknowledgeAlarmNotice('missed'),
   };
@@ -89,7 +90,7 @@ export function findDowngradeBanner(state: AppState, actions: BannerActions): Ba
 }
 
 function formatAlarmCount(alarmCount: number): string {
-  return alarmCount === 1 ? '1 alarm' : `${alarmCount} alarms`;
+  return `${alarmCount} ${pluralizeNoun('alarm', alarmCount)}`;
 }
 
 /** Returns "07:00", "07:00 and 07:05" or "07:00, 07:05, 07:10 and 2 more". */

@@ -20,7 +20,8 @@ export function findSilentModeBanner({ settings }: AppState): Banner | null {
 }
 
 export function findPracticeBanner(state: AppState, actions: BannerActions): Banner | null {
-  if (state.settings.practiceInvitationDone) return null;
+  const hasWakePhoto = state.photoRanges.length > 0;
+  if (state.settings.practiceInvitationDone || hasWakePhoto) return null;
   return {
     kind: 'info',
     icon: 'sparkles',

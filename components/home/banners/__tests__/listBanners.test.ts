@@ -7,6 +7,7 @@ import { buildAlarm, buildAlarms, seedAlarms } from '@/test/alarms';
 import { launchStore, seedSettings } from '@/test/device';
 import { seedFaceProfile } from '@/test/faces';
 import { seedPlan } from '@/test/membership';
+import { buildPhoto, seedPhotos } from '@/test/photos';
 
 import { listBanners } from '../listBanners';
 
@@ -203,6 +204,15 @@ describe('setup', () => {
     home.getTopBanner().onPress?.();
 
     expect(home.actions.navigation.navigate).toHaveBeenCalledWith('FaceEnrolment');
+  });
+
+  it('does not invite a user with a wake-up photo to practise', async () => {
+    const home = await launchHome((device) => {
+      seedSettings(device, { practiceInvitationDone: false });
+      seedPhotos(device, [buildPhoto('2027-01-10T07:01')]);
+    });
+
+    expect(home.listTitles()).toEqual([]);
   });
 
   it('ends the invitation to practise when it is dismissed', async () => {

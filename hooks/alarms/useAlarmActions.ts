@@ -7,7 +7,8 @@ import type { AlarmOutcome } from '@/store/alarms/AlarmsSlice';
 import { selectCanRing } from '@/store/alarmStatus';
 import { selectFeatureAccess } from '@/store/membershipSlice';
 
-import { useAppContext } from './AppContext';
+import { useAppContext } from '../AppContext';
+import { useMembershipOffer } from '../useMembershipOffer';
 
 interface AlarmActions {
   /** Opens the editor, or Membership at the alarm limit. */
@@ -20,6 +21,7 @@ interface AlarmActions {
 /** The store's alarm actions, with each outcome shown to the user. It causes no re-render. */
 export function useAlarmActions(): AlarmActions {
   const navigation = useNavigation();
+  const offerMembership = useMembershipOffer();
   const { getState } = useAppContext().store;
   const { showToast, hideToast, saveAlarm, setAlarmEnabled, deleteAlarm } = getState();
 
@@ -52,8 +54,6 @@ export function useAlarmActions(): AlarmActions {
 
   function reportFailure(outcome: Exclude<AlarmOutcome, { status: 'saved' }>): void {
     switch (outcome.status) {
-      case 'invalid':
-        return showToast('error', `Not saved yet. Check the ${outcome.errors.days ? 'days' : 'label'}.`);
       case 'limitReached':
         return navigation.navigate('Membership', { feature: 'alarmLimit' });
       case 'featureLocked':
@@ -62,17 +62,24 @@ export function useAlarmActions(): AlarmActions {
         return showToast('error', 'Stop the ringing alarm first, then try again.');
       case 'schedulingFailed':
         return showToast('error', "Your phone couldn't set this alarm, so it's switched off.");
+      case 'invalid':
+        // The editor shows the error beside its field.
+        return;
       case 'storageFailed':
         // The store has shown the toast.
         return;
     }
   }
 
+  function openEditor(): void {
+    navigation.navigate('AlarmEditor');
+  }
+
   return {
     addAlarm: () => {
       const state = getState();
-      if (state.alarms.length < selectFeatureAccess(state).alarmLimit) navigation.navigate('AlarmEditor');
-      else reportFailure({ status: 'limitReached' });
+      if (state.alarms.length < selectFeatureAccess(state).alarmLimit) openEditor();
+      else offerMembership('alarmLimit', openEditor);
     },
     saveAlarm: (draft) => runAction(() => saveAlarm(draft), draft),
     setAlarmEnabled: (alarm, isEnabled) =>

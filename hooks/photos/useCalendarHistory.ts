@@ -4,7 +4,7 @@ import { toMonth } from '@/domain/localDate';
 import type { CalendarHistory } from '@/domain/photos/calendarDay';
 import { selectToday } from '@/store/photos/selectors';
 
-import { useAppStore } from './useAppStore';
+import { useAppStore } from '../useAppStore';
 import { useMonthPhotos } from './useMonthPhotos';
 
 /** Returns the photos and missed alarms of `month` (`YYYY-MM`). Both are empty until they have been read. */

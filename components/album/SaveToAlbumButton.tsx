@@ -1,29 +1,28 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 
 import type { WakePhoto } from '@/domain/photos/wakePhoto';
-import { useAlbumSave } from '@/hooks/useAlbumSave';
+import { useAlbumSave } from '@/hooks/photos/useAlbumSave';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { REQUIRED_FEATURES } from '@/store/photos/albumSlice';
 
-import { ExportCanvas } from './ExportCanvas';
+import { type Artwork, ExportHostContext } from './ExportHost';
 import { Button, type ButtonVariant } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { Tag } from '../ui/Tag';
 
 interface SaveToAlbumButtonProps {
-  source:
-    | { kind: 'original'; photo: WakePhoto }
-    | { kind: 'framedPhoto' | 'collage'; renderContent: (width: number) => ReactElement };
+  source: { kind: 'original'; photo: WakePhoto } | Artwork;
   variant?: ButtonVariant;
 }
 
 export function SaveToAlbumButton({ source, variant }: SaveToAlbumButtonProps): ReactElement {
   const { album } = useServices();
-  const { status, isLocked, startSave, finishSave, resetStatus } = useAlbumSave(
-    REQUIRED_FEATURES[source.kind],
-    source.kind === 'original' ? source : null,
+  const saveToAlbum = useAppStore((state) => state.saveToAlbum);
+  const saveArtwork = use(ExportHostContext);
+  const { status, isLocked, startSave, resetStatus } = useAlbumSave(REQUIRED_FEATURES[source.kind], () =>
+    source.kind === 'original' ? saveToAlbum(source) : saveArtwork(source),
   );
-  const isBusy = status === 'preparing' || status === 'saving';
+  const isBusy = status === 'saving';
   const isSaved = status === 'saved';
   const idleLabel = isSaved ? 'Saved' : 'Save to album';
 
@@ -35,25 +34,18 @@ export function SaveToAlbumButton({ source, variant }: SaveToAlbumButtonProps): 
   return (
     <>
       <Button
-        variant={isSaved ? 'secondary' : variant}
+        variant={isSaved ? 'success' : variant}
         label={isBusy ? 'Saving…' : idleLabel}
         icon={isSaved ? 'checkmark-circle' : 'download-outline'}
-        accessory={isLocked && <Tag icon="lock-closed" label="VIP" />}
-        accessibilityHint={isLocked ? 'Needs VIP. Opens Membership.' : undefined}
+        missingTier={isLocked ? 'VIP' : undefined}
         isBusy={isBusy}
         disabled={isSaved}
         onPress={() => void startSave()}
       />
-      {status === 'preparing' && source.kind !== 'original' && (
-        <ExportCanvas
-          renderContent={source.renderContent}
-          onSettled={(viewRef) => void finishSave(viewRef && { kind: source.kind, viewRef })}
-        />
-      )}
       {status === 'denied' && (
         <ConfirmDialog
           title="Allow saving to your album"
-          message="Pandawn needs your permission to add pictures. It never looks at your other photos."
+          message="Pandawn needs your permission to add photos. It never looks at your other ones."
           confirmLabel="Open Settings"
           confirmVariant="primary"
           cancelLabel="Not now"

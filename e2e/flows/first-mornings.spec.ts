@@ -24,7 +24,7 @@ async function completeOnboarding(page: Page) {
 
 async function addDailyAlarm(page: Page) {
   await pressControl(page, 'Add alarm');
-  await pressControl(page, 'Daily');
+  await pressControl(page, 'Daily', 'radio');
   await pressControl(page, 'Save');
 }
 

@@ -3,7 +3,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import type { ViewRef } from '@/services/Album';
 
-import { type ImageTracker, ImageTrackerContext } from './TrackedImage';
+import { type ImageTracker, ImageTrackerContext } from '../photos/TrackedImage';
 
 interface ExportCanvasProps {
   /** Returns opaque content that is `width` points wide and has at least one `TrackedImage`. */
@@ -26,8 +26,8 @@ export function ExportCanvas({ renderContent, onSettled }: ExportCanvasProps): R
   useEffect(() => {
     if (isLoaded) return reportResult(viewRef);
 
-    const timeoutId = setTimeout(() => reportResult(null), LOAD_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
+    const timer = setTimeout(() => reportResult(null), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
   }, [isLoaded]);
 
   return (

@@ -5,9 +5,9 @@ import { FULL_VOLUME, QUIET_VOLUME } from '@/domain/ringing/quietPeriod';
 import { isSessionOpen } from '@/domain/ringing/ringSession';
 import type { AppState } from '@/store/AppState';
 
-import { useAppStore } from './useAppStore';
+import { useAppStore } from '../useAppStore';
 import { useQuietSeconds } from './useQuietSeconds';
-import { useServices } from './useServices';
+import { useServices } from '../useServices';
 
 /** Half of the re-ring delay, so the re-ring fires only if the app stops playing. */
 const WATCHDOG_INTERVAL_MS = 30_000;

@@ -42,13 +42,21 @@ describe('Photo Result', () => {
     expect(screen.getByText('3-day streak')).toBeOnTheScreen();
   });
 
-  it('stops the alarm and shows an error toast when storage is full', async () => {
+  it('stops the alarm when storage is full', async () => {
     const device = createDeviceWithPlan('free');
     device.photoFiles.isFull = true;
 
     await openPhotoResult(device);
 
     expect(getAlarmPlayback(device)).toBeNull();
+  });
+
+  it('shows an error toast when storage is full', async () => {
+    const device = createDeviceWithPlan('free');
+    device.photoFiles.isFull = true;
+
+    await openPhotoResult(device);
+
     expect(screen.getByText(/^Your photo couldn't be saved/)).toBeOnTheScreen();
   });
 
@@ -162,6 +170,27 @@ describe('Monthly collage', () => {
     await displayImages([...listExportImages(), ...listExportImages()]);
 
     expect(device.album.savedImages).toHaveLength(1);
+  });
+
+  it('is saved after the user has left the screen', async () => {
+    const device = await openCollage();
+    await pressControl('Save to album');
+
+    await pressControl('Back');
+    await displayImages(listExportImages());
+
+    expect(device.album.savedImages).toHaveLength(1);
+  });
+
+  it('reports denied access after the user has left the screen', async () => {
+    const device = await openCollage();
+    device.album.isAccessDenied = true;
+    await pressControl('Save to album');
+
+    await pressControl('Back');
+    await displayImages(listExportImages());
+
+    expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
   });
 
   it('reports a failure if its images never load', async () => {

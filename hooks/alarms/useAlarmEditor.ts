@@ -7,7 +7,7 @@ import { areDraftsEqual } from '@/domain/alarms/editing';
 import { createTintedDraft } from '@/domain/alarms/tint';
 import type { AppState } from '@/store/AppState';
 
-import { useAppContext } from './AppContext';
+import { useAppContext } from '../AppContext';
 
 interface EditorState {
   isNewAlarm: boolean;

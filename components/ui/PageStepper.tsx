@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
-import { RoundButton } from '../ui/RoundButton';
+import { RoundButton } from './RoundButton';
 
 interface PageStepperProps {
   /** Completes the labels "Previous …" and "Next …". */

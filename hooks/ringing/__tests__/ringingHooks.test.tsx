@@ -5,7 +5,7 @@ import { createAppStore } from '@/store/createAppStore';
 import { advanceTimeTo, type AlarmDeviceOptions, createAlarmDevice } from '@/test/alarmDevice';
 import { buildAlarm, getAlarmPlayback, seedAlarms } from '@/test/alarms';
 
-import { AppContext } from '../AppContext';
+import { AppContext } from '../../AppContext';
 import { useAlarmSound } from '../useAlarmSound';
 import { useQuietSeconds } from '../useQuietSeconds';
 import { useShowWhenLocked } from '../useShowWhenLocked';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 interface FieldErrorProps {
   message: string;

@@ -14,7 +14,7 @@ import {
 } from '@/recognition/enrolment/enrolment';
 import type { AnalyzedFrame } from '@/services/captureLoop';
 
-import { useAppStore } from './useAppStore';
+import { useAppStore } from '../useAppStore';
 import type { FrameConsumer } from './useCaptureLoop';
 import { useDeepEqualState } from './useDeepEqualState';
 

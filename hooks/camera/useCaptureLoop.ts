@@ -5,7 +5,7 @@ import type { CameraPreviewProps, FrameSource } from '@/services/Camera';
 import { type AnalyzedFrame, runCaptureLoop } from '@/services/captureLoop';
 
 import type { CameraSession } from './useCamera';
-import { useServices } from './useServices';
+import { useServices } from '../useServices';
 
 export const CAMERA_START_TIMEOUT_MS = 6000;
 

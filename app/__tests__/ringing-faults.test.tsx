@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeCamera } from '@/dev/FakeCamera';
 import { EMERGENCY_SENTENCE } from '@/domain/ringing/emergencyStop';
-import { RECOVERY_DURATION_MS, RETRY_DELAY_MS } from '@/hooks/useCamera';
-import { CAMERA_START_TIMEOUT_MS } from '@/hooks/useCaptureLoop';
+import { RECOVERY_DURATION_MS, RETRY_DELAY_MS } from '@/hooks/camera/useCamera';
+import { CAMERA_START_TIMEOUT_MS } from '@/hooks/camera/useCaptureLoop';
 import { CAPTURE_RETRY_DELAY_MS } from '@/services/captureLoop';
 import type { PermissionStatus } from '@/services/Permissions';
 import { listFiringTimes } from '@/test/alarmDevice';
@@ -138,7 +138,7 @@ describe('models', () => {
 
     await waitForRetries(3);
 
-    expect(screen.getByText("We can't see you just now")).toBeOnTheScreen();
+    expect(screen.getByText("Your panda can't see you")).toBeOnTheScreen();
     expect(screen.getByText('Emergency stop')).toBeOnTheScreen();
   });
 });

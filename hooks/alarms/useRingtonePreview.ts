@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
-import { useAppStore } from './useAppStore';
-import { useServices } from './useServices';
+import { useAppStore } from '../useAppStore';
+import { useServices } from '../useServices';
 
 interface RingtonePreview {
   playingId: number | null;

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import type { WakePhoto } from '@/domain/photos/wakePhoto';
 
-import { useAppStore } from './useAppStore';
+import { useAppStore } from '../useAppStore';
 
 /** Returns the photos of `month` (`YYYY-MM`), or undefined until they have been read. */
 export function useMonthPhotos(month: string): WakePhoto[] | undefined {

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { runNativeCall } from '@/store/retry';
 
-import { useAppStore } from './useAppStore';
-import { useServices } from './useServices';
+import { useAppStore } from '../useAppStore';
+import { useServices } from '../useServices';
 
 /**
  * Reveals the Ringing screen above Android's lock screen once it has rendered. The store hides the app again

@@ -106,7 +106,7 @@ describe('status and hint', () => {
   it.each<[string, string, Partial<FrameObservation>]>([
     ['Show your face', 'Hold the phone in front of you', { faces: [] }],
     ['Show your face', "It's too dark. Turn on a light", { faces: [], brightness: 10 }],
-    ['Not recognised', 'Keep hair, glasses and pillow off your face', { faces: [unmatchedFace] }],
+    ['Not recognised', 'Uncover your face, glasses too', { faces: [unmatchedFace] }],
     ['Not recognised', 'Move a little closer', { faces: [{ ...unmatchedFace, size: 0.1 }] }],
     ['Make a V', 'Bring your hand into the picture', { hands: [] }],
     ['Make a V', 'Spread your two fingers wider', { hands: [buildHand({ pose: 'fingersTogether' })] }],

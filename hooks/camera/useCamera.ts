@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 
 import type { CaptureFault } from '@/services/captureLoop';
 
-import { useAppStore } from './useAppStore';
-import { useServices } from './useServices';
+import { useAppStore } from '../useAppStore';
+import { useServices } from '../useServices';
 
 export const RETRY_DELAY_MS = 2000;
 /** Long enough for a hold, so that a camera which fails after every few frames still counts as failing. */

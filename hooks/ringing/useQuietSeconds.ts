@@ -3,8 +3,8 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { getQuietSeconds } from '@/domain/ringing/quietPeriod';
 
-import { useAppStore } from './useAppStore';
-import { useServices } from './useServices';
+import { useAppStore } from '../useAppStore';
+import { useServices } from '../useServices';
 
 /** Returns the seconds left in the quiet period, or 0 outside it. */
 export function useQuietSeconds(): number {
