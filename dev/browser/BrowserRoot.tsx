@@ -33,7 +33,7 @@ export function BrowserRoot({ device }: BrowserRootProps): ReactElement {
       </PhoneFrame>
       {(isWide || isPanelOpen) && (
         <View style={isWide ? [styles.sidePanel, { height }] : styles.overlayPanel}>
-          <DevPanel device={device} />
+          <DevPanel device={device} onClose={() => setIsPanelOpen(false)} />
         </View>
       )}
       {!isWide && (

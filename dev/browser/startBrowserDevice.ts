@@ -3,6 +3,7 @@ import * as Audio from 'expo-audio';
 
 import { detectCameraMode } from './cameraMode';
 import { DEVICE_STATE_KEY, restoreDeviceState, serializeDeviceState } from '../deviceState';
+import { FakeServices } from '../FakeServices';
 import { BrowserServices } from './BrowserServices';
 
 declare global {
@@ -14,7 +15,7 @@ declare global {
 
 const SOUND_POLL_INTERVAL_MS = 250;
 
-const saveOnExit = new AbortController();
+const exitListenerController = new AbortController();
 
 /** Creates the simulated phone. Its state outlives the page, so a reload acts as an app restart. */
 export async function startBrowserDevice(): Promise<BrowserServices> {
@@ -28,7 +29,7 @@ export async function startBrowserDevice(): Promise<BrowserServices> {
   window.addEventListener(
     'pagehide',
     () => localStorage.setItem(DEVICE_STATE_KEY, serializeDeviceState(device)),
-    { signal: saveOnExit.signal },
+    { signal: exitListenerController.signal },
   );
   document.addEventListener('visibilitychange', () => {
     if (document.hidden) device.lifecycle.enterBackground();
@@ -41,11 +42,27 @@ export async function startBrowserDevice(): Promise<BrowserServices> {
 }
 
 /** Returns to a fresh install on a new phone. */
-export async function resetBrowserDevice({ photoFiles }: BrowserServices): Promise<void> {
-  await photoFiles.deleteAllFiles();
-  saveOnExit.abort();
-  localStorage.clear();
+export async function resetBrowserDevice(device: BrowserServices): Promise<void> {
+  await eraseAllData(device);
   location.reload();
+}
+
+/** Returns to a fresh install whose store account keeps its plan, for Restore to find. */
+export async function reinstallApp(device: BrowserServices): Promise<void> {
+  await eraseAllData(device);
+
+  const newDevice = new FakeServices();
+  applyFirstLaunchState(newDevice);
+  newDevice.billing.membership = device.billing.membership;
+  newDevice.billing.hasReceipt = false;
+  localStorage.setItem(DEVICE_STATE_KEY, serializeDeviceState(newDevice));
+  location.reload();
+}
+
+async function eraseAllData({ photoFiles }: BrowserServices): Promise<void> {
+  await photoFiles.deleteAllFiles();
+  exitListenerController.abort();
+  localStorage.clear();
 }
 
 /** Makes audible what the simulated operating system plays. */
@@ -60,7 +77,7 @@ function startSystemSound({ scheduler }: BrowserServices): void {
   }, SOUND_POLL_INTERVAL_MS);
 }
 
-function applyFirstLaunchState({ permissions, localization }: BrowserServices): void {
+function applyFirstLaunchState({ permissions, localization }: BrowserServices | FakeServices): void {
   permissions.statuses.camera = 'undetermined';
   permissions.statuses.notifications = 'undetermined';
   permissions.statuses.alarms = 'undetermined';

@@ -5,17 +5,19 @@ import { FONTS } from '@/constants/typography';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
-import { listPanelGroups, type PanelControl } from './panelGroups';
+import type { PanelControl } from './PanelGroup';
+import { listPanelGroups } from './panelGroups';
 import type { BrowserServices } from '../browser/BrowserServices';
 
 interface DevPanelProps {
   device: BrowserServices;
+  onClose: () => void;
 }
 
 const REFRESH_INTERVAL_MS = 500;
 
 /** Controls the simulated phone. It has no access to the app's store. */
-export function DevPanel({ device }: DevPanelProps): ReactElement {
+export function DevPanel({ device, onClose }: DevPanelProps): ReactElement {
   const [groups, setGroups] = useState(() => listPanelGroups(device));
 
   useEffect(() => {
@@ -23,11 +25,12 @@ export function DevPanel({ device }: DevPanelProps): ReactElement {
     return () => clearInterval(timer);
   }, [device]);
 
-  function handlePress(control: PanelControl): void {
+  function handlePress(control: PanelControl, shouldClosePanel = false): void {
     control.applyChange();
     // The app reads the device again on foreground, as it does after a visit to system settings.
     device.lifecycle.enterForeground();
     setGroups(listPanelGroups(device));
+    if (shouldClosePanel) onClose();
   }
 
   return (
@@ -38,14 +41,14 @@ export function DevPanel({ device }: DevPanelProps): ReactElement {
       contentContainerStyle={styles.content}
     >
       <Text style={styles.heading}>Simulated phone</Text>
-      {groups.map(({ title, controls }, groupIndex) => (
+      {groups.map(({ title, controls, shouldClosePanel }, groupIndex) => (
         <View key={groupIndex} role="group" aria-label={title} style={styles.group}>
           <Text style={styles.title}>{title}</Text>
           {controls.map((control) => (
             <Touchable
               key={control.label}
               disabled={control.isDisabled}
-              onPress={() => handlePress(control)}
+              onPress={() => handlePress(control, shouldClosePanel)}
               style={[styles.control, control.isSelected && styles.selectedControl]}
             >
               <Text style={[styles.label, control.isSelected && styles.selectedLabel]}>{control.label}</Text>

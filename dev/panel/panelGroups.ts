@@ -1,46 +1,40 @@
-import { FREE_MEMBERSHIP } from '@/domain/membership/entitlement';
+import { FREE_MEMBERSHIP, type Membership } from '@/domain/membership/entitlement';
 import type { PromptedPermission } from '@/services/Permissions';
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
-import { format } from 'date-fns/format';
+import { subYears } from 'date-fns/subYears';
 
-import { advanceClock, missNextAlarm } from './clockControls';
+import { createChoiceGroup, type PanelGroup } from './PanelGroup';
+import { createAlarmGroup, createClockGroup } from './timeGroups';
 import type { BrowserServices } from '../browser/BrowserServices';
 import { switchCameraMode } from '../browser/cameraMode';
-import { resetBrowserDevice } from '../browser/startBrowserDevice';
+import { reinstallApp, resetBrowserDevice } from '../browser/startBrowserDevice';
 import { seedDrawnPhotos } from '../drawnPhotos';
 import { createMembership } from '../FakeBilling';
 
-export interface PanelControl {
-  label: string;
-  isSelected?: boolean;
-  isDisabled?: boolean;
-  applyChange: () => unknown;
-}
-
-interface PanelGroup {
-  title: string;
-  controls: PanelControl[];
-}
-
-const TIME_FORMAT = 'EEE d MMM, HH:mm:ss';
 const SEEDED_DAY_COUNT = 30;
+const PLAN_NAMES = ['free', 'annualVip', 'expiredVip', 'lifetimeVip', 'lifetimeSvip'] as const;
+
+type PlanName = (typeof PLAN_NAMES)[number];
 
 /** Describes the panel for the current state of `device`. */
 export function listPanelGroups(device: BrowserServices): PanelGroup[] {
-  const { billing, clock, permissions, storage } = device;
+  const { billing, camera, clock, permissions, storage } = device;
 
   return [
     createAlarmGroup(device),
     createClockGroup(device),
     createChoiceGroup('Camera', ['webcam', 'simulated'], device.cameraMode, switchCameraMode),
     createChoiceGroup(
-      'Plan',
-      ['free', 'annualVip', 'lifetimeVip', 'lifetimeSvip'],
-      getPlanName(device),
-      (plan) => {
-        billing.membership = plan === 'free' ? FREE_MEMBERSHIP : createMembership(plan, clock.getNow());
+      'Simulated camera fault',
+      ['none', 'busy', 'mountFails', 'captureFails'],
+      camera.fault ?? 'none',
+      (fault) => {
+        camera.fault = fault === 'none' ? null : fault;
       },
     ),
+    createChoiceGroup('Plan', PLAN_NAMES, getPlanName(device), (planName) => {
+      billing.membership = createPlanMembership(planName, clock.getNow());
+      billing.hasReceipt = true;
+    }),
     createChoiceGroup(
       'Billing outcome',
       ['succeed', 'cancel', 'slow', 'unreachable', 'refuse'],
@@ -75,41 +69,6 @@ export function listPanelGroups(device: BrowserServices): PanelGroup[] {
   ];
 }
 
-function createAlarmGroup(device: BrowserServices): PanelGroup {
-  const { scheduler } = device;
-  const nextTrigger = scheduler.listPendingTriggers().at(0);
-
-  return {
-    title: nextTrigger ? `Next trigger: ${format(nextTrigger.firesAt, TIME_FORMAT)}` : 'No alarm is set',
-    controls: [
-      { label: 'Fire next alarm', isDisabled: !nextTrigger, applyChange: () => scheduler.fireNextTrigger() },
-      {
-        label: 'Stop on lock screen',
-        isDisabled: !scheduler.getPlayback(),
-        applyChange: () => scheduler.stopFromLockScreen(),
-      },
-      { label: 'Miss next alarm', isDisabled: !nextTrigger, applyChange: () => missNextAlarm(device) },
-    ],
-  };
-}
-
-function createClockGroup(device: BrowserServices): PanelGroup {
-  const minutesByLabel = {
-    '+1 minute': 1,
-    '+10 minutes': 10,
-    '+1 hour': minutesInHour,
-    '+1 day': minutesInDay,
-  };
-
-  return {
-    title: `Clock: ${format(device.clock.getNow(), TIME_FORMAT)}`,
-    controls: Object.entries(minutesByLabel).map(([label, minuteCount]) => ({
-      label,
-      applyChange: () => advanceClock(device, minuteCount),
-    })),
-  };
-}
-
 function createPermissionGroup({ permissions }: BrowserServices, kind: PromptedPermission): PanelGroup {
   return createChoiceGroup(
     `Permission: ${kind}`,
@@ -131,28 +90,20 @@ function createDataGroup(device: BrowserServices): PanelGroup {
     title: 'Data',
     controls: [
       { label: 'Seed a month of photos', applyChange: seedMonth },
+      { label: 'Reinstall', applyChange: () => reinstallApp(device) },
       { label: 'Reset', applyChange: () => resetBrowserDevice(device) },
     ],
   };
 }
 
-function createChoiceGroup<T extends string>(
-  title: string,
-  options: T[],
-  selectedOption: T,
-  selectOption: (option: T) => void,
-): PanelGroup {
-  return {
-    title,
-    controls: options.map((option) => ({
-      label: option,
-      isSelected: option === selectedOption,
-      applyChange: () => selectOption(option),
-    })),
-  };
+function createPlanMembership(planName: PlanName, now: Date): Membership {
+  if (planName === 'free') return FREE_MEMBERSHIP;
+  if (planName === 'expiredVip') return createMembership('annualVip', subYears(now, 1));
+  return createMembership(planName, now);
 }
 
-function getPlanName({ billing }: BrowserServices): 'free' | 'annualVip' | 'lifetimeVip' | 'lifetimeSvip' {
-  const { source } = billing.membership;
-  return source === 'annual' ? 'annualVip' : (source ?? 'free');
+function getPlanName({ billing, clock }: BrowserServices): PlanName {
+  const { source, expiresAt } = billing.membership;
+  if (source !== 'annual') return source ?? 'free';
+  return expiresAt !== null && new Date(expiresAt) <= clock.getNow() ? 'expiredVip' : 'annualVip';
 }
