@@ -6,8 +6,9 @@ import { format } from 'date-fns/format';
 /** Returns the time that elapses from `now` to `instant`: "40 min", "7 h 5 min" or "2 days 3 h". */
 export function formatCountdown(instant: Date, now: Date): string {
   const totalMinutes = Math.max(1, differenceInMinutes(instant, now, { roundingMethod: 'ceil' }));
-  const days = Math.floor(totalMinutes / minutesInDay);
-  const hours = Math.floor((totalMinutes % minutesInDay) / minutesInHour);
+  // A daily alarm that has just rung reads "24 h".
+  const days = totalMinutes > minutesInDay ? Math.floor(totalMinutes / minutesInDay) : 0;
+  const hours = Math.floor((totalMinutes - days * minutesInDay) / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
 
   const parts: string[] = [];

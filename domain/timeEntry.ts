@@ -38,12 +38,25 @@ export function parseTimeEntry(entry: TimeEntry): ParsedTimeEntry {
   return { time: setDayPeriod(time, entry.period), invalidUnit: null };
 }
 
-/** Sets the hour's text. On a 12-hour clock, a 24-hour value converts at once: "19" becomes 7 PM. */
+/** Sets the hour to the digits of `text`. A 12-hour clock converts a 24-hour value at once: "19" is 7 PM. */
 export function enterHour(entry: TimeEntry, text: string): TimeEntry {
-  const is24HourValue = /^(00|1[3-9]|2[0-4])$/.test(text);
-  if (entry.period === null || !is24HourValue) return { ...entry, hour: text };
+  const hour = extractDigits(text);
+  const is24HourValue = /^(00|1[3-9]|2[0-4])$/.test(hour);
+  if (entry.period === null || !is24HourValue) return { ...entry, hour };
 
-  return { ...toTimeEntry({ hour: Number(text) % HOURS_IN_DAY, minute: 0 }, false), minute: entry.minute };
+  return { ...toTimeEntry({ hour: Number(hour) % HOURS_IN_DAY, minute: 0 }, false), minute: entry.minute };
+}
+
+export function enterMinute(entry: TimeEntry, text: string): TimeEntry {
+  return { ...entry, minute: extractDigits(text) };
+}
+
+/** Whether `text`, typed into the hour field of `entry`, is a valid hour that takes no further digit. */
+export function isHourComplete(entry: TimeEntry, text: string): boolean {
+  if (parseTimeEntry(enterHour(entry, text)).invalidUnit === 'hour') return false;
+
+  const maxLeadingDigit = entry.period === null ? 2 : 1;
+  return text.length > 1 || Number(text) > maxLeadingDigit;
 }
 
 export function setDayPeriod(time: ClockTime, period: DayPeriod): ClockTime {
@@ -54,6 +67,10 @@ export function setDayPeriod(time: ClockTime, period: DayPeriod): ClockTime {
 export function stepTimeUnit(time: ClockTime, unit: TimeUnit, step: 1 | -1): ClockTime {
   const valueCount = UNIT_VALUE_COUNTS[unit];
   return { ...time, [unit]: (time[unit] + step + valueCount) % valueCount };
+}
+
+function extractDigits(text: string): string {
+  return text.replace(/\D/g, '');
 }
 
 function parseDigits(text: string): number | null {

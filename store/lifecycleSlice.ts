@@ -79,6 +79,7 @@ export function createLifecycleSlice({ get, set, services }: SliceContext): Life
       void get().refreshEntitlement();
       await get().loadPermissions();
       await get().reconcileAlarms();
+      await get().retrySettingsWrite();
     },
   };
 }

@@ -1,4 +1,11 @@
-import { enterHour, parseTimeEntry, stepTimeUnit, toTimeEntry } from '../timeEntry';
+import {
+  enterHour,
+  enterMinute,
+  isHourComplete,
+  parseTimeEntry,
+  stepTimeUnit,
+  toTimeEntry,
+} from '../timeEntry';
 
 describe('parseTimeEntry', () => {
   it.each([
@@ -45,6 +52,7 @@ describe('enterHour', () => {
     ['0', 'PM', '0', 'PM'],
     ['12', 'AM', '12', 'AM'],
     ['19', null, '19', null],
+    ['7:', null, '7', null],
   ] as const)(
     'shows "%s" typed with period %s as "%s" with period %s',
     (text, period, hour, expectedPeriod) => {
@@ -55,6 +63,28 @@ describe('enterHour', () => {
       });
     },
   );
+});
+
+describe('enterMinute', () => {
+  it('keeps only the digits', () => {
+    expect(enterMinute({ hour: '7', minute: '', period: null }, ':3').minute).toBe('3');
+  });
+});
+
+describe('isHourComplete', () => {
+  it.each([
+    ['2', null, false],
+    ['3', null, true],
+    ['1', 'AM', false],
+    ['2', 'AM', true],
+    ['07', null, true],
+    ['19', 'AM', true],
+    ['1:', 'AM', true],
+    ['25', null, false],
+    ['', null, false],
+  ] as const)('for "%s" with period %s is %s', (text, period, expected) => {
+    expect(isHourComplete({ hour: '7', minute: '30', period }, text)).toBe(expected);
+  });
 });
 
 describe('stepTimeUnit', () => {

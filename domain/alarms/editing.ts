@@ -2,15 +2,16 @@ import isEqual from 'fast-deep-equal';
 
 import type { AlarmDraft } from './alarm';
 import { normalizeLabel } from './label';
-import { getRepeatDays, type RepeatRule } from './repeat';
+import { findRepeatMode, getRepeatDays, type RepeatRule } from './repeat';
 
-/** Adds or removes an ISO `weekday`. A named repeat mode becomes `custom`, starting from its days. */
+/** Adds or removes an ISO `weekday`, and selects the repeat mode that has the resulting days. */
 export function toggleWeekday(rule: RepeatRule, weekday: number): RepeatRule {
-  const days = getRepeatDays(rule);
-  return {
-    repeat: 'custom',
-    days: days.includes(weekday) ? days.filter((day) => day !== weekday) : [...days, weekday],
-  };
+  const previousDays = getRepeatDays(rule);
+  const days = previousDays.includes(weekday)
+    ? previousDays.filter((day) => day !== weekday)
+    : [...previousDays, weekday].sort();
+  // No days is a validation error, not a one-time alarm.
+  return { repeat: days.length === 0 ? 'custom' : findRepeatMode(days), days };
 }
 
 /** Ignores the differences that saving removes. */

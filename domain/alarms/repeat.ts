@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { ALL_WEEKDAYS, getWeekdayName, listWeekdaysFrom } from '../weekdays';
 import { type Alarm, REPEAT_MODES, type RepeatMode } from './alarm';
 
@@ -27,11 +29,16 @@ export function getRepeatDays({ repeat, days }: RepeatRule): number[] {
   }
 }
 
+/** Returns the mode that repeats on exactly `days`, which must be ascending. No days gives `once`. */
+export function findRepeatMode(days: readonly number[]): RepeatMode {
+  return REPEAT_MODES.find((repeat) => isEqual(getRepeatDays({ repeat, days: [] }), days)) ?? 'custom';
+}
+
 /** Returns "Weekdays" or "Mon, Wed, Fri". Custom days that equal another mode take its name. */
 export function formatRepeatSummary(rule: RepeatRule, firstWeekday: number): string {
   const days = getRepeatDays(rule);
-  const namedMode = REPEAT_MODES.find((repeat) => getRepeatDays({ repeat, days: [] }).join() === days.join());
-  if (namedMode) return REPEAT_NAMES[namedMode];
+  const repeatMode = findRepeatMode(days);
+  if (repeatMode !== 'custom') return REPEAT_NAMES[repeatMode];
 
   return listWeekdaysFrom(firstWeekday)
     .filter((weekday) => days.includes(weekday))

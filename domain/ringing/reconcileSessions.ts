@@ -25,6 +25,8 @@ interface SessionInput {
   sessions: readonly RingSession[];
   /** Null if the scheduler could not be read. No session times out then. */
   snapshot: SchedulerSnapshot | null;
+  /** True if this process already shows Ringing, which rules out a power-off and a force stop. */
+  isRingingShown: boolean;
   access: FeatureAccess;
   now: Date;
 }
@@ -108,7 +110,8 @@ function isSessionInvalid(session: RingSession, { snapshot, now }: SessionInput)
   return includesSession(snapshot?.completedSessions ?? [], session);
 }
 
-function isSessionActive(session: RingSession, { snapshot, now }: SessionInput): boolean {
+function isSessionActive(session: RingSession, { snapshot, isRingingShown, now }: SessionInput): boolean {
+  if (isRingingShown && isSessionOpen(session)) return true;
   if (snapshot && canSessionRing(session) && includesSession(snapshot.openSessions, session)) {
     const { isAlerting, hasRepeatingReRing, reRingAt } = snapshot;
     if (isAlerting || hasRepeatingReRing || (reRingAt && !hasTimedOut(reRingAt, now))) return true;

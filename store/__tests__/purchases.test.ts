@@ -1,3 +1,4 @@
+import { UnavailableBilling } from '@/services/device/UnavailableBilling';
 import { buildAlarm, seedAlarms } from '@/test/alarms';
 import { createDevice, launchStore } from '@/test/device';
 import { buildEntitlement, seedOfflineEntitlement, seedPlan, seedUnrestoredPlan } from '@/test/membership';
@@ -110,4 +111,14 @@ describe('restorePurchases', () => {
 
     expect(getState().entitlement).toEqual(cachedEntitlement);
   });
+});
+
+test('a build with no store grants no tier', async () => {
+  const device = Object.assign(createDevice(), { billing: new UnavailableBilling() });
+  const { getState } = await launchStore(device);
+
+  await getState().buyProduct('lifetimeSvip');
+  await getState().restorePurchases();
+
+  expect(getState().entitlement.tier).toBe('free');
 });

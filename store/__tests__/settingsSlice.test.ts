@@ -62,3 +62,41 @@ describe('with storage full', () => {
     expect(state.toast).toEqual({ kind: 'error', message: expect.stringContaining("couldn't be saved") });
   });
 });
+
+describe('a change that failed to save', () => {
+  async function failWriteThenFreeSpace() {
+    const device = createDevice();
+    const { getState, quitApp } = await launchStore(device);
+    device.storage.isFull = true;
+    await getState().updateSettings({ onboardingStep: 'alarms' });
+    device.storage.isFull = false;
+    return { device, getState, quitApp };
+  }
+
+  test('is stored with the next change', async () => {
+    const { device, getState, quitApp } = await failWriteThenFreeSpace();
+
+    await getState().updateSettings({ frameId: 2 });
+    quitApp();
+
+    expect((await launchStore(device)).getState().settings.onboardingStep).toBe('alarms');
+  });
+
+  test('is stored on return to the foreground', async () => {
+    const { device, quitApp } = await failWriteThenFreeSpace();
+
+    device.lifecycle.enterForeground();
+    await jest.advanceTimersByTimeAsync(0);
+    quitApp();
+
+    expect((await launchStore(device)).getState().settings.onboardingStep).toBe('alarms');
+  });
+
+  test('is not undone by reading the settings again', async () => {
+    const { getState } = await failWriteThenFreeSpace();
+
+    await getState().loadSettings();
+
+    expect(getState().settings.onboardingStep).toBe('alarms');
+  });
+});

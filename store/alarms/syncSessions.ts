@@ -18,7 +18,7 @@ export async function syncSessions(context: SliceContext, storage: AlarmStorage,
   const snapshot = await runNativeCall(() => services.scheduler.getSnapshot());
 
   // A dismissal does not wait for reconciliation, so no await may separate this read from the write.
-  const { alarms, recentSessions } = get();
+  const { alarms, recentSessions, ringing } = get();
   const access = getRingingAccess(get(), now);
   const { areAlarmsComplete } = storage;
   const sessions = reconcileSessions({
@@ -26,6 +26,7 @@ export async function syncSessions(context: SliceContext, storage: AlarmStorage,
     areAlarmsComplete,
     sessions: recentSessions,
     snapshot,
+    isRingingShown: ringing !== null,
     access,
     now,
   });

@@ -10,6 +10,14 @@ describe('toggleWeekday', () => {
     });
   });
 
+  it('selects the named repeat mode that has the resulting days', () => {
+    expect(toggleWeekday({ repeat: 'custom', days: [7] }, 6).repeat).toBe('weekends');
+  });
+
+  it('stays custom when the last day is removed', () => {
+    expect(toggleWeekday({ repeat: 'custom', days: [4] }, 4)).toEqual({ repeat: 'custom', days: [] });
+  });
+
   it('starts a one-time alarm from no days, whatever was chosen earlier', () => {
     expect(toggleWeekday({ repeat: 'once', days: [1, 2] }, 4)).toEqual({ repeat: 'custom', days: [4] });
   });

@@ -40,6 +40,13 @@ describe('getNextOccurrence', () => {
     expect(getNextOccurrence(DAILY_ALARM, now).getTime() - now.getTime()).toBe(7 * 3_600_000);
   });
 
+  it('keeps a time pending that a daylight-saving gap moves past midnight', () => {
+    setTimeZone('America/Nuuk');
+    const alarm = { ...DAILY_ALARM, hour: 23, minute: 30 };
+
+    expect(getNextOccurrence(alarm, new Date('2027-03-28T01:10Z'))).toEqual(new Date('2027-03-28T01:30Z'));
+  });
+
   it('names the days when a custom rule has none', () => {
     expect(() => getNextOccurrence({ ...DAILY_ALARM, repeat: 'custom' }, new Date())).toThrow(
       'alarm.days must contain a weekday from 1 to 7; received []',

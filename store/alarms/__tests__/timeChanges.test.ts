@@ -53,6 +53,15 @@ describe.each(ALARM_CONFIGURATIONS)('on $platform in $mode mode', (configuration
     expect(app.listSessionStates()).toEqual(['ringing']);
   });
 
+  it('keeps ringing when the clock is set forward after a lock-screen stop', async () => {
+    const app = await launchRingingApp(configuration);
+    await app.stopFromLockScreen();
+
+    await app.setClock('2027-01-11T08:00');
+
+    expect(app.state.ringing).not.toBeNull();
+  });
+
   it('withdraws the missed sessions of a clock that was wrongly ahead', async () => {
     const app = await launchAlarmApp(configuration);
     await app.setClock('2027-01-14T12:00');

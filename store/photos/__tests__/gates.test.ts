@@ -30,6 +30,13 @@ describe('saveToAlbum', () => {
     expect(outcome).toBe(expectedOutcome);
     expect(device.album.savedImages).toHaveLength(expectedOutcome === 'saved' ? 1 : 0);
   });
+
+  it('reports a failure when the photo library is full', async () => {
+    const { device, getState } = await launchWithPlan('annualVip');
+    device.album.isFull = true;
+
+    expect(await getState().saveToAlbum({ kind: 'original', photo: PHOTO })).toBe('failed');
+  });
 });
 
 describe('frames', () => {

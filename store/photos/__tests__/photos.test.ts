@@ -54,6 +54,15 @@ describe('addPhoto', () => {
     expect(listStoredPhotos(device)).toEqual([firstPhoto]);
   });
 
+  it("keeps a day's first photo first", async () => {
+    const { getState } = await launchStore(createDevice());
+    const firstPhoto = await getState().addPhoto(buildNewPhoto('first'));
+
+    const secondPhoto = await getState().addPhoto(buildNewPhoto('second'));
+
+    expect(getState().photosByMonth['2027-01']).toEqual([firstPhoto, secondPhoto]);
+  });
+
   it('keeps both photos of overlapping calls', async () => {
     const device = createDevice();
     const { getState } = await launchStore(device);

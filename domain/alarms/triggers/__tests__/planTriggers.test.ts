@@ -142,6 +142,15 @@ describe('notification mode', () => {
     expect(triggers.filter(({ alarmId }) => alarmId === 'alarm-1')).toHaveLength(20);
   });
 
+  it('gives a repeating notification a new id in a new time zone', () => {
+    const berlinTrigger = createPlan([buildAlarm()], options).triggers.find(isRequiredTrigger);
+    setTimeZone('America/New_York');
+
+    const newYorkTrigger = createPlan([buildAlarm()], options).triggers.find(isRequiredTrigger);
+
+    expect(newYorkTrigger?.id).not.toBe(berlinTrigger?.id);
+  });
+
   it('leaves one of the 64 requests for the re-ring', () => {
     expect(createPlan(buildAlarms(100), options).triggers).toHaveLength(63);
   });
