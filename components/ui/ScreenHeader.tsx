@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { useIsNarrowPhone } from '@/hooks/layout/useIsNarrowPhone';
 
 import { AppText } from './AppText';
