@@ -9,7 +9,7 @@ export interface Product {
   price: string;
 }
 
-export const PRODUCT_TIERS: Record<ProductId, Tier> = {
+const PRODUCT_TIERS: Record<ProductId, Tier> = {
   annualVip: 'vip',
   lifetimeVip: 'vip',
   lifetimeSvip: 'svip',
