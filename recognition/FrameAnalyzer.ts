@@ -33,7 +33,7 @@ function isCoveringFace(hand: TrackedHand, { bounds }: TrackedFace): boolean {
   );
 }
 
-/** Measures consecutive frames. Analyzers that share `models` share their buffers, so calls must not overlap. */
+/** Measures consecutive frames. Calls must not overlap, even on two analyzers that share `models`. */
 export class FrameAnalyzer {
   private readonly faceTracker: FaceTracker;
   private readonly handTracker: HandTracker;

@@ -12,7 +12,7 @@ function startRuntime(wasmDirectory: string): Promise<LiteRt> {
   return loadLiteRt(wasmDirectory);
 }
 
-/** Compiles a model for the WebAssembly CPU runtime. `source` is the URL or the contents of a .tflite file. */
+/** Compiles a model for the CPU. `source` is the URL or the contents of a .tflite file. */
 export async function loadLiteRtModel(wasmDirectory: string, source: string | Uint8Array): Promise<Model> {
   const runtime = await (getGlobalLiteRtPromise() ?? startRuntime(wasmDirectory));
   const model = await runtime.loadAndCompile(source, { accelerator: 'wasm' });

@@ -21,7 +21,7 @@ function importScripts(scriptPath: string): void {
 export async function loadNodeModel(name: ModelName): Promise<Model> {
   // LiteRT.js supports only browsers and web workers, so Node presents a worker's globals.
   Object.assign(globalThis, { self: globalThis, importScripts });
-  // It also always asks for a WebGPU device, which the CPU runtime does not use, and warns when there is none.
+  // It also asks for a WebGPU device, which the CPU runtime never uses, and warns when there is none.
   const originalWarn = console.warn;
   console.warn = () => undefined;
   try {

@@ -2,7 +2,7 @@ import type { HintId } from './verdict';
 
 const HINT_DEBOUNCE_MS = 800;
 
-export interface HintState {
+interface HintState {
   displayedHint: HintId | null;
   /** Capture time of the first of the consecutive frames that disagree with `displayedHint`. */
   outdatedSinceMs: number | null;

@@ -99,7 +99,7 @@ export class FaceTracker {
     return { landmarks, bounds: getFaceBounds(landmarks), signature: createSignature(embedding) };
   }
 
-  /** Averaging with the mirror image separates people better, but only enrolment has time for a second run. */
+  /** Averaging with the mirror image separates people better, but only enrolment has time for it. */
   private async embedFace(image: RgbaImage, crop: Region, target: SearchTarget): Promise<Float32Array> {
     const { embedding } = await this.models.embedder.run(image, crop);
     if (!isEnrolling(target)) return embedding;

@@ -1,7 +1,7 @@
 /** A vector that identifies a face. Signatures are comparable only when one model produced them. */
 export type FaceSignature = readonly number[];
 
-/** Change it with the embedding model, the alignment or the calibration: each invalidates stored signatures. */
+/** Change it with the embedding model, alignment or calibration: each invalidates stored signatures. */
 export const SIGNATURE_MODEL_ID = 'dlib-resnet-1';
 
 /** Two signatures show the same person at this cosine similarity or above. */

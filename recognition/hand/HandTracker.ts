@@ -31,7 +31,7 @@ function countMissingVSigns({ requiredVSignCount, hands }: HandSearch): number {
   return requiredVSignCount - countVSigns(hands);
 }
 
-/** Returns the regions to search, most likely first. They follow the face's roll: upright palms score best. */
+/** Returns the regions to search, most likely first. They roll with the face: upright palms score best. */
 function getSearchRegions(image: RgbaImage, faceBounds?: Region): Region[] {
   const rotation = Math.round((faceBounds?.rotation ?? 0) / QUARTER_TURN) * QUARTER_TURN;
   const wholeImage = getImageRegion(image, rotation);

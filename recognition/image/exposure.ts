@@ -22,7 +22,7 @@ function sampleBrightness({ data, width, height }: RgbaImage, region: Region): n
   return samples;
 }
 
-export interface Exposure {
+interface Exposure {
   /** Mean channel value, from 0 to 255. */
   brightness: number;
   /** The factor, at least 1, that brings the region to a normal exposure. */

@@ -7,7 +7,7 @@ import { parse } from 'csv-parse/sync';
 export type ManifestRow<Column extends string> = Record<Column | 'file' | 'path', string> &
   Partial<Record<string, string>>;
 
-/** Reads `directory`/manifest.csv, which must have rows, a `file` column, `requiredColumns`, and every photo. */
+/** Reads `directory`/manifest.csv, which must have `file`, `requiredColumns` and a photo per row. */
 export function readManifest<Column extends string>(
   directory: string,
   requiredColumns: readonly Column[],

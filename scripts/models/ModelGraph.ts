@@ -1,4 +1,4 @@
-/** Batch, height, width and channel count for an image; a filter is output channels, height, width, input channels. */
+/** Batch size (for a filter, output channel count), height, width and channel count. */
 type Shape = readonly number[];
 
 export interface GraphTensor {
