@@ -9,7 +9,7 @@ import beanie from '@/assets/images/avatar-8-beanie.png';
 
 import { TINTS } from './colors';
 
-export interface Avatar {
+interface Avatar {
   id: number;
   name: string;
   image: number;

@@ -3,7 +3,7 @@ import morningFlute from '@/assets/sounds/ringtone_2.wav';
 import sunriseBells from '@/assets/sounds/ringtone_3.wav';
 import pandaParade from '@/assets/sounds/ringtone_4.wav';
 
-export interface Ringtone {
+interface Ringtone {
   id: number;
   name: string;
   sound: number;

@@ -121,6 +121,16 @@ describe('Save to album', () => {
     expect(device.album.hasOpenedSettings).toBe(true);
   });
 
+  it('reports a full album', async () => {
+    const device = createDeviceWithPlan('annualVip');
+    device.album.isFull = true;
+    await openPhotoResult(device);
+
+    await pressControl('Save to album');
+
+    expect(screen.getByText(/couldn't be saved to your album/)).toBeOnTheScreen();
+  });
+
   it('captures the view of a framed photo', async () => {
     const device = createDeviceWithPlan('lifetimeSvip');
     seedSettings(device, { frameId: 1 });

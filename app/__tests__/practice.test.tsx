@@ -22,7 +22,7 @@ async function openPractice(prepareDevice?: (device: FakeServices) => void) {
 
 describe('a completed hold', () => {
   it('acceptance 7: makes no sound, adds no photo and leaves the streak unchanged', async () => {
-    const photos = buildDailyPhotos('2027-01-09', 3);
+    const photos = buildDailyPhotos('2027-01-10', 3);
     const device = await openPractice((newDevice) => seedPhotos(newDevice, photos));
 
     await holdVSign(device);

@@ -9,6 +9,8 @@ import type { PermissionStatus } from '@/services/Permissions';
 import { listFiringTimes } from '@/test/alarmDevice';
 import { getAlarmPlayback } from '@/test/alarms';
 import { FRAME_INTERVAL_MS, holdVSign, showScene } from '@/test/camera';
+import { createPendingPromise } from '@/test/faultInjection';
+import { buildFace } from '@/test/observations';
 import { advanceTime, changeDevice, pressControl } from '@/test/renderApp';
 import { createEnrolledDevice, openRinging } from '@/test/ringing';
 
@@ -123,7 +125,7 @@ describe('camera failure', () => {
 describe('models', () => {
   it('do not delay the screen or the sound while they load', async () => {
     const device = createEnrolledDevice({}, { platform: 'ios' });
-    device.recognizer.loadModels = () => new Promise(() => undefined);
+    device.recognizer.loadModels = createPendingPromise;
 
     await openRinging(device);
 
@@ -172,16 +174,29 @@ describe('emergency stop', () => {
     expect(screen.queryByText('Emergency stop')).not.toBeOnTheScreen();
   });
 
-  it('appears after five minutes with an unrecognised face in view', async () => {
-    const device = await openRinging();
-    // Capture times 2.5 s apart make the 121st frame five minutes later than the first.
-    jest.spyOn(performance, 'now').mockImplementation(() => device.camera.captureCount * 2500);
+  describe('with an unrecognised face in view', () => {
+    /** Shows a V-sign and a face of similarity 0.79 until `durationMs` after the first frame. */
+    async function showUnmatchedFace(durationMs: number) {
+      const captureIntervalMs = 2500;
+      const device = await openRinging();
+      device.recognizer.overrides = { faces: [buildFace({ signature: [0.79, Math.sqrt(1 - 0.79 ** 2)] })] };
+      jest.spyOn(performance, 'now').mockImplementation(() => device.camera.captureCount * captureIntervalMs);
 
-    await showScene(device, 'stranger', 120 * FRAME_INTERVAL_MS);
-    expect(screen.queryByText('Emergency stop')).not.toBeOnTheScreen();
+      const frameCount = durationMs / captureIntervalMs + 1;
+      await showScene(device, 'oneVSign', frameCount * FRAME_INTERVAL_MS);
+    }
 
-    await advanceTime(FRAME_INTERVAL_MS);
-    expect(screen.getByText('Emergency stop')).toBeOnTheScreen();
+    it('is hidden one frame before five minutes', async () => {
+      await showUnmatchedFace(297_500);
+
+      expect(screen.queryByText('Emergency stop')).not.toBeOnTheScreen();
+    });
+
+    it('appears after five minutes', async () => {
+      await showUnmatchedFace(300_000);
+
+      expect(screen.getByText('Emergency stop')).toBeOnTheScreen();
+    });
   });
 
   it('keeps ringing for another sentence', async () => {

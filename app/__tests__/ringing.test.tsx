@@ -166,6 +166,14 @@ describe('header', () => {
     expect(screen.getByText(`${label} · Monday 11 January`)).toBeOnTheScreen();
   });
 
+  it('shows the current time, not the due time', async () => {
+    const device = await openRinging();
+
+    await changeDevice(() => device.clock.setTime(new Date('2027-01-11T07:05')));
+
+    expect(screen.getByRole('heading', { name: '07:05' })).toBeOnTheScreen();
+  });
+
   it("shows the alarm's avatar", async () => {
     const device = createEnrolledDevice({ avatarId: 6 });
     seedPlan(device, 'lifetimeVip');

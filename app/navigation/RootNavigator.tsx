@@ -43,7 +43,10 @@ export function RootNavigator(): ReactElement {
   const { background } = useColors();
 
   return (
-    <NavigationContainer theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+    <NavigationContainer
+      documentTitle={{ enabled: false }}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenListeners={{ blur: () => Keyboard.dismiss() }}

@@ -3,7 +3,14 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { LIGHT_COLORS } from '@/constants/colors';
 import { TEXT_VARIANTS } from '@/constants/typography';
-import { enterHour, parseTimeEntry, type TimeEntry, type TimeUnit } from '@/domain/timeEntry';
+import {
+  enterHour,
+  enterMinute,
+  isHourComplete,
+  parseTimeEntry,
+  type TimeEntry,
+  type TimeUnit,
+} from '@/domain/timeEntry';
 import { useColors } from '@/hooks/useColors';
 
 import { TimeUnitRow } from './TimeUnitRow';
@@ -34,15 +41,8 @@ export function KeyboardTimePicker({ entry, onChange, onSubmit }: KeyboardTimePi
 
   function handleTextChange(unit: TimeUnit, text: string): void {
     setIsAwaitingInput(false);
-    if (unit === 'hour') handleHourChange(text);
-    else onChange({ ...entry, minute: text });
-  }
-
-  function handleHourChange(text: string): void {
-    const nextEntry = enterHour(entry, text);
-    onChange(nextEntry);
-    const isHourComplete = text.length === DIGIT_COUNT && parseTimeEntry(nextEntry).invalidUnit !== 'hour';
-    if (isHourComplete) minuteInputRef.current?.focus();
+    onChange(unit === 'hour' ? enterHour(entry, text) : enterMinute(entry, text));
+    if (unit === 'hour' && isHourComplete(entry, text)) minuteInputRef.current?.focus();
   }
 
   function renderUnit(unit: TimeUnit, label: string): ReactElement {

@@ -39,16 +39,22 @@ test('drags the hand to a minute between two numbers', async ({ page }) => {
   await expect(page.getByRole('slider', { name: 'Minute' })).toHaveText('32');
 });
 
-test('reads the keystrokes 1945 as 7:45 PM', async ({ page }) => {
-  await openApp(page);
-  await openTimePicker(page);
-  await pressControl(page, 'Type the time');
-  await expect(page.getByRole('textbox', { name: 'Hour' })).toBeFocused();
+for (const [keystrokes, expectedTime] of [
+  ['1945', '7:45 PM'],
+  ['830', '8:30 AM'],
+  ['1:05', '1:05 AM'],
+]) {
+  test(`reads the keystrokes ${keystrokes} as ${expectedTime}`, async ({ page }) => {
+    await openApp(page);
+    await openTimePicker(page);
+    await pressControl(page, 'Type the time');
+    await expect(page.getByRole('textbox', { name: 'Hour' })).toBeFocused();
 
-  await page.keyboard.type('1945\n', { delay: 150 });
+    await page.keyboard.type(`${keystrokes}\n`, { delay: 150 });
 
-  await expect(page.getByRole('button', { name: 'Time, 7:45 PM' })).toBeVisible();
-});
+    await expect(page.getByRole('button', { name: `Time, ${expectedTime}` })).toBeVisible();
+  });
+}
 
 test('deletes an alarm with a swipe, and it stays deleted after a restart', async ({ page }) => {
   await openApp(page, (device) => seedAlarms(device, [buildAlarm({ label: 'Gym' })]));

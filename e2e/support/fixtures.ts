@@ -17,7 +17,7 @@ export const test = base.extend({
     const consoleProblems: string[] = [];
     const externalRequests: string[] = [];
 
-    page.on('pageerror', (error) => consoleProblems.push(error.stack ?? error.message));
+    page.on('pageerror', (error) => consoleProblems.push(error.stack || String(error)));
     page.on('console', (message) => {
       const isProblem = message.type() === 'warning' || message.type() === 'error';
       const isFromLibrary = LIBRARY_MESSAGES.some((pattern) => pattern.test(message.text()));

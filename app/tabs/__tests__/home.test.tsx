@@ -133,6 +133,15 @@ describe('alarm cards', () => {
     expect(screen.getByText('Alarm set. Rings today, in 1 h.')).toBeOnTheScreen();
   });
 
+  it('dismisses the confirmation toast on a tap', async () => {
+    await openHome([{ ...GYM, enabled: false }]);
+    await pressControl(GYM_NAME, 'switch');
+
+    await pressControl(/^Alarm set/);
+
+    expect(screen.queryByText(/^Alarm set/)).not.toBeOnTheScreen();
+  });
+
   it('opens Membership from the switch of an alarm beyond the limit', async () => {
     await openHome(buildAlarms(4));
 
