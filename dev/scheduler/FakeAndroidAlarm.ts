@@ -1,6 +1,7 @@
 import type { AlertContent, SessionKey } from '@/modules/system-alarm/SystemAlarm.types';
 
 import { type FakeAlert, FakeSystemAlarm, RE_RING_ID } from './FakeSystemAlarm';
+import type { SkipReason } from './FakeTriggerQueue';
 
 /** Android runs the app's native code when a trigger fires, and a service plays the ringtone. */
 export class FakeAndroidAlarm extends FakeSystemAlarm {
@@ -28,7 +29,10 @@ export class FakeAndroidAlarm extends FakeSystemAlarm {
     this.scheduleReRing();
   }
 
-  protected override skipTrigger(triggerId: string): void {
-    if (triggerId === RE_RING_ID) this.closeSessions();
+  protected override skipTrigger(triggerId: string, reason: SkipReason): void {
+    if (triggerId !== RE_RING_ID) return;
+
+    if (reason === 'poweredOff') this.closeSessions();
+    else this.startAlert({ triggerId, key: null, content: this.state.sessions[0].content });
   }
 }

@@ -13,7 +13,7 @@ import type { SchedulingBinding } from '@/services/device/scheduler/SystemAlarmF
 import { Emitter } from '../Emitter';
 import type { FakeClock } from '../FakeClock';
 import type { FakePermissions } from '../FakePermissions';
-import { FakeTriggerQueue, type QueuedTrigger } from './FakeTriggerQueue';
+import { FakeTriggerQueue, type QueuedTrigger, type SkipReason } from './FakeTriggerQueue';
 
 /** The re-ring has only `content`. */
 type Payload = Partial<SystemTrigger> & { content: AlertContent };
@@ -57,7 +57,7 @@ export abstract class FakeSystemAlarm implements SchedulingBinding {
     private readonly permissions: FakePermissions,
   ) {
     this.queue = new FakeTriggerQueue(clock, (trigger, outcome) => {
-      if (outcome === 'skipped') this.skipTrigger?.(trigger.id);
+      if (outcome !== 'fired') this.skipTrigger?.(trigger.id, outcome);
       else if (this.getAuthorization() === 'granted') this.startAlert(toAlert(trigger));
       this.changes.notifyListeners();
     });
@@ -67,7 +67,7 @@ export abstract class FakeSystemAlarm implements SchedulingBinding {
   abstract postponeReRing(): Promise<void>;
   abstract lowerVolume(gain: number, durationMs: number): Promise<void>;
   protected abstract startAlert(alert: FakeAlert): void;
-  protected skipTrigger?(triggerId: string): void;
+  protected skipTrigger?(triggerId: string, reason: SkipReason): void;
 
   getStatus(): Promise<Pick<SystemAlarmStatus, 'authorization' | 'volume'>> {
     return Promise.resolve({ authorization: this.getAuthorization(), volume: this.volume });

@@ -18,6 +18,8 @@ export interface QueuedTrigger<Payload> {
 /** A trigger that is later than this, because the phone was off or the clock jumped, is skipped. */
 export const MAX_LATENESS_MS = 15 * 60_000;
 
+export type SkipReason = 'clockChanged' | 'poweredOff';
+
 export function getFiringTime({ nextFiring }: QueuedTrigger<unknown>): Date {
   return typeof nextFiring === 'string' ? toInstant(nextFiring) : new Date(nextFiring);
 }
@@ -33,7 +35,7 @@ export class FakeTriggerQueue<Payload> {
     private readonly clock: FakeClock,
     private readonly handleDueTrigger: (
       trigger: QueuedTrigger<Payload>,
-      outcome: 'fired' | 'skipped',
+      outcome: 'fired' | SkipReason,
     ) => void,
   ) {
     clock.jumps.subscribe(() => this.fireDueTriggers());
@@ -60,7 +62,7 @@ export class FakeTriggerQueue<Payload> {
 
   restoreTriggers(triggers: QueuedTrigger<Payload>[]): void {
     this.triggersById = new Map(triggers.map((trigger) => [trigger.id, trigger]));
-    this.fireDueTriggers();
+    this.fireDueTriggers('poweredOff');
   }
 
   suspendFiring(): void {
@@ -69,10 +71,10 @@ export class FakeTriggerQueue<Payload> {
 
   resumeFiring(maxLatenessMs: number): void {
     this.isSuspended = false;
-    this.fireDueTriggers(maxLatenessMs);
+    this.fireDueTriggers('poweredOff', maxLatenessMs);
   }
 
-  private fireDueTriggers(maxLatenessMs = MAX_LATENESS_MS): void {
+  private fireDueTriggers(skipReason: SkipReason = 'clockChanged', maxLatenessMs = MAX_LATENESS_MS): void {
     clearTimeout(this.timer);
     this.timerDueMs = Infinity;
     if (this.isSuspended) return;
@@ -81,7 +83,7 @@ export class FakeTriggerQueue<Payload> {
     for (let due = this.findDueTrigger(now); due; due = this.findDueTrigger(now)) {
       const latenessMs = now.getTime() - getFiringTime(due).getTime();
       this.advanceTrigger(due, now);
-      this.handleDueTrigger(due, latenessMs > maxLatenessMs ? 'skipped' : 'fired');
+      this.handleDueTrigger(due, latenessMs > maxLatenessMs ? skipReason : 'fired');
     }
 
     for (const trigger of this.listTriggers()) {
