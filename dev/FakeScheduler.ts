@@ -84,7 +84,8 @@ export class FakeScheduler extends DeviceScheduler {
     if (!soundName) return null;
 
     const isQuiet = quietPeriod !== null && this.clock.getNow().getTime() < quietPeriod.endsAtMs;
-    return { ringtoneId: parseRingtoneId(soundName), volume: isQuiet ? quietPeriod.gain : 1 };
+    const volume = isQuiet ? quietPeriod.gain : 1;
+    return volume > 0 ? { ringtoneId: parseRingtoneId(soundName), volume } : null;
   }
 
   /** Moves the clock to the next trigger, which fires. Returns false if none is pending. */

@@ -31,4 +31,6 @@ export interface AlarmScheduler extends AlarmFacility {
   isVolumeLow(): Promise<boolean>;
   /** Android: scales the system's ringtone by `gain`, from 0 to 1, for `durationMs`. */
   lowerVolume(gain: number, durationMs: number): Promise<void>;
+  /** Silences the current alerts without completing their sessions. Android's resume after `durationMs`. */
+  muteAlerts(durationMs: number): Promise<void>;
 }

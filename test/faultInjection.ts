@@ -31,6 +31,13 @@ export function getStorageTarget({ storage }: FakeServices): FaultTarget {
   return { service: storage, methodNames: ['getItem', 'setItem', 'removeItem', 'getAllKeys'] };
 }
 
+export function getPhotoFilesTarget({ photoFiles }: FakeServices): FaultTarget {
+  return {
+    service: photoFiles,
+    methodNames: ['importFile', 'listDirectories', 'listFiles', 'deleteFile', 'deleteAllFiles'],
+  };
+}
+
 export function getSchedulerTarget({ scheduler }: FakeServices): FaultTarget {
   return {
     service: scheduler,
@@ -41,6 +48,7 @@ export function getSchedulerTarget({ scheduler }: FakeServices): FaultTarget {
       'schedule',
       'cancel',
       'scheduleReRing',
+      'muteAlerts',
       'completeSessions',
     ],
   };

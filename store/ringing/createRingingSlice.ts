@@ -6,6 +6,7 @@ import { isSessionOpen } from '@/domain/ringing/ringSession';
 import { createTestSession, isTestSession } from '@/domain/ringing/testSession';
 import { type SessionEvent, transitionSession } from '@/domain/ringing/transition';
 import type { CapturedPhoto } from '@/services/CapturedPhoto';
+import { addTimeout } from '@/services/timeouts';
 
 import type { AlarmReconciler } from '../alarms/AlarmReconciler';
 import { readMissedDates } from '../alarms/sessionArchive';
@@ -14,35 +15,46 @@ import { runNativeCall } from '../retry';
 import type { SliceContext } from '../SliceContext';
 import type { RingingSlice, WakeResult } from './RingingSlice';
 
+const PHOTO_SAVE_TIMEOUT_MS = 3000;
+
 export function createRingingSlice(context: SliceContext, reconciler: AlarmReconciler): RingingSlice {
   const { get, set, services } = context;
   const { clock, lockScreen, ringtonePlayer, scheduler } = services;
 
-  /** Stops the sound at once, without waiting for storage or for a running reconciliation. */
-  async function endOpenSessions(event: SessionEvent): Promise<void> {
+  /** Ends the sessions in memory at once, and in the scheduler and storage after `precedingWork`. */
+  async function endOpenSessions(event: SessionEvent, precedingWork?: Promise<unknown>): Promise<void> {
     const { recentSessions } = get();
     set({ recentSessions: recentSessions.map((session) => transitionSession(session, event)) });
     ringtonePlayer.stopRingtone();
+
+    await precedingWork;
     await runNativeCall(() => scheduler.completeSessions(recentSessions.filter(isSessionOpen)));
+    await reconciler.reconcileState();
   }
 
-  async function dismissWithPhoto(photo: CapturedPhoto, sessionId: string, label: string): Promise<void> {
+  async function saveWakePhoto(photo: CapturedPhoto, sessionId: string, label: string): Promise<void> {
     const pendingResult: WakeResult = { status: 'saving' };
     set({ ringing: null, wakeResult: pendingResult, quietPeriodEndsAt: null });
-    await endOpenSessions({ type: 'holdCompleted', completedAt: clock.getNow() });
 
-    const reconciliation = reconciler.reconcileState();
     const savedPhoto = await get().addPhoto({ photo, sessionId, label });
     // The user may have closed the result meanwhile, or another alarm may have replaced it.
     if (get().wakeResult === pendingResult) {
       set({ wakeResult: savedPhoto ? { status: 'saved', photo: savedPhoto } : { status: 'failed' } });
     }
-    await reconciliation;
+  }
+
+  /** The alarm is only muted while the photo is saved, so if the app dies it rings again for another photo. */
+  async function dismissWithPhoto(photo: CapturedPhoto, sessionId: string, label: string): Promise<void> {
+    void runNativeCall(() => scheduler.muteAlerts(PHOTO_SAVE_TIMEOUT_MS));
+    const photoSave = saveWakePhoto(photo, sessionId, label);
+    const photoSaveOrTimeout = addTimeout(photoSave, PHOTO_SAVE_TIMEOUT_MS).catch(() => undefined);
+
+    await endOpenSessions({ type: 'holdCompleted', completedAt: clock.getNow() }, photoSaveOrTimeout);
+    await photoSave;
   }
 
   async function dismissTestAlarm(): Promise<void> {
     await endOpenSessions({ type: 'holdCompleted', completedAt: clock.getNow() });
-    await reconciler.reconcileState();
     get().showToast('success', 'The test alarm worked. Nothing was saved.');
   }
 
@@ -63,7 +75,6 @@ export function createRingingSlice(context: SliceContext, reconciler: AlarmRecon
     abandonRinging: async () => {
       if (!get().ringing) return;
       await endOpenSessions({ type: 'abandoned' });
-      await reconciler.reconcileState();
     },
 
     closeWakeResult: async () => {

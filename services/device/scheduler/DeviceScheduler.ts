@@ -20,7 +20,7 @@ export class DeviceScheduler implements AlarmScheduler {
   constructor(
     readonly platform: AlarmPlatform,
     private readonly systemAlarmBinding: SchedulingBinding,
-    notificationsBinding: NotificationsBinding,
+    private readonly notificationsBinding: NotificationsBinding,
     clock: Clock,
   ) {
     this.facilities = {
@@ -95,6 +95,14 @@ export class DeviceScheduler implements AlarmScheduler {
 
   lowerVolume(gain: number, durationMs: number): Promise<void> {
     return this.systemAlarmBinding.lowerVolume(gain, durationMs);
+  }
+
+  async muteAlerts(durationMs: number): Promise<void> {
+    await Promise.all([
+      this.systemAlarmBinding.lowerVolume(0, durationMs),
+      this.systemAlarmBinding.postponeReRing(),
+      this.notificationsBinding.dismissAllNotificationsAsync(),
+    ]);
   }
 
   private async callFacilities(call: (facility: AlarmFacility) => Promise<void>): Promise<void> {

@@ -3,7 +3,13 @@ import type { FakeServices } from '@/dev/FakeServices';
 import { toDateRanges } from '@/domain/photos/dateRanges';
 import { listFilePaths, listPhotoDates } from '@/domain/photos/wakePhoto';
 import { createDevice, launchStore } from '@/test/device';
-import { FAULT_KINDS, type FaultKind, forEachFault, getStorageTarget } from '@/test/faultInjection';
+import {
+  FAULT_KINDS,
+  type FaultKind,
+  forEachFault,
+  getPhotoFilesTarget,
+  getStorageTarget,
+} from '@/test/faultInjection';
 import { buildNewPhoto, listStoredFilePaths, listStoredPhotos, seedPhotos } from '@/test/photos';
 
 import type { AppState } from '../../AppState';
@@ -41,10 +47,9 @@ const ACTIONS = [
 ];
 
 function listFaultTargets(device: FakeServices) {
-  const fileMethodNames = ['importFile', 'listDirectories', 'listFiles', 'deleteFile', 'deleteAllFiles'];
   return [
     getStorageTarget(device),
-    { service: device.photoFiles, methodNames: fileMethodNames },
+    getPhotoFilesTarget(device),
     { service: NEW_PHOTO.photo, methodNames: ['exportJpeg'] },
   ];
 }
