@@ -70,7 +70,7 @@ for (const [stateName, controlNames, expectedText] of [
   ['erase-dialog', ['Erase my face and photos'], 'Erase your face and photos?'],
   ['erased', ['Erase my face and photos', 'Erase them'], 'Your face and photos are erased'],
   ['privacy', [/^Privacy/], 'A new phone starts empty'],
-  ['licenses', ['Licences'], 'MediaPipe Hands'],
+  ['licenses', ['Licences'], 'MediaPipe Face Mesh'],
   ['license-text', ['Licences', /^MediaPipe Face Detection/], 'Copyright Google LLC'],
 ] as const) {
   test(`settings: ${stateName}`, async ({ page }) => {

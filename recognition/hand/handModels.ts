@@ -1,7 +1,7 @@
-import { getHandCrop } from './handGeometry';
 import { Detector, type DetectorConfig } from '../inference/Detector';
 import { Landmarker, type LandmarkerConfig } from '../inference/Landmarker';
 import type { ModelLoader } from '../inference/Model';
+import { getHandCrop } from './handGeometry';
 
 const DETECTOR_CONFIG: DetectorConfig = {
   input: {
@@ -22,6 +22,18 @@ const DETECTOR_CONFIG: DetectorConfig = {
   minScore: 0.2,
 };
 
+/** The same network at two thirds of the resolution. It takes under half the time, and misses small palms. */
+const COARSE_DETECTOR_CONFIG: DetectorConfig = {
+  ...DETECTOR_CONFIG,
+  input: { ...DETECTOR_CONFIG.input, size: 128 },
+  anchorGrids: [
+    { cellsPerAxis: 16, anchorsPerCell: 2 },
+    { cellsPerAxis: 8, anchorsPerCell: 6 },
+  ],
+  // A doubtful palm is left to the full detector, which locates it better.
+  minScore: 0.4,
+};
+
 const LANDMARKER_CONFIG: LandmarkerConfig = {
   input: { size: 224, channelMeans: [0, 0, 0], divisor: 255, border: 'replicate', meteringScale: 0.5 },
   landmarkOutputName: 'Identity',
@@ -34,12 +46,14 @@ const LANDMARKER_CONFIG: LandmarkerConfig = {
 
 export interface HandModels {
   detector: Pick<Detector, 'detectObjects'>;
+  coarseDetector: Pick<Detector, 'detectObjects'>;
   landmarker: Pick<Landmarker, 'findLandmarks'>;
 }
 
 export async function loadHandModels(loadModel: ModelLoader): Promise<HandModels> {
   return {
     detector: new Detector(await loadModel('palmDetector'), DETECTOR_CONFIG),
+    coarseDetector: new Detector(await loadModel('coarsePalmDetector'), COARSE_DETECTOR_CONFIG),
     landmarker: new Landmarker(await loadModel('handLandmarks'), LANDMARKER_CONFIG),
   };
 }

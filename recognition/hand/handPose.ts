@@ -1,6 +1,6 @@
 import type { HandPose } from '../FrameObservation';
-import { type Finger, INDEX_FINGER, LITTLE_FINGER, MIDDLE_FINGER, RING_FINGER, WRIST } from './handGeometry';
 import { convertToDegrees, getAngleBetween, getDirection, getDistance, type Point } from '../image/geometry';
+import { type Finger, INDEX_FINGER, LITTLE_FINGER, MIDDLE_FINGER, RING_FINGER, WRIST } from './handGeometry';
 
 const MIN_EXTENDED_RATIO = 1.15;
 const MAX_FOLDED_RATIO = 1.05;

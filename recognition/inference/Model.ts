@@ -4,6 +4,7 @@ export const MODEL_NAMES = [
   'faceLandmarks',
   'faceEmbedding',
   'palmDetector',
+  'coarsePalmDetector',
   'handLandmarks',
 ] as const;
 

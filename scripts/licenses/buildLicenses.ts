@@ -4,9 +4,9 @@ import path from 'node:path';
 
 import type { LicenseEntry, LicenseSection } from '@/constants/licenses';
 
+import { readPackageFile } from '../models/packageFiles';
 import { createStandardText, splitParagraphs } from './licenseText';
 import { type InstalledPackage, listShippedPackages } from './shippedPackages';
-import { readPackageFile } from '../models/packageFiles';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'assets/licenses.json');
@@ -37,8 +37,8 @@ const sections: LicenseSection[] = [
   {
     title: 'Face and hand recognition',
     data: [
-      ...['MediaPipe Face Detection', 'MediaPipe Face Mesh', 'MediaPipe Hands'].map((name) =>
-        createStandardEntry(name, 'Apache-2.0', 'Copyright Google LLC'),
+      ...['MediaPipe Face Detection', 'MediaPipe Face Mesh', 'MediaPipe Hands (one copy resized)'].map(
+        (name) => createStandardEntry(name, 'Apache-2.0', 'Copyright Google LLC'),
       ),
       createStandardEntry('dlib face recognition', 'CC0-1.0', 'Dedicated to the public domain by Davis King'),
       createFileEntry('face-api', 'MIT', '@vladmandic/face-api/LICENSE'),

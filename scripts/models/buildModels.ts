@@ -8,6 +8,7 @@ import { MODEL_NAMES, type ModelName } from '@/recognition/inference/Model';
 import { convertFaceEmbedding } from './convertFaceEmbedding';
 import { getModelPath } from './modelPath';
 import { readPackageFile, readPackageWeights } from './packageFiles';
+import { resizeDetector } from './resizeDetector';
 
 interface ModelSource {
   sha256: string;
@@ -37,6 +38,10 @@ const MODEL_SOURCES: Record<ModelName, ModelSource> = {
     sha256: 'e9a4aaddf90dda56a87235303cf00e4c2d3fb28725f68fd88772997dac905c18',
     createContents: () =>
       readPackageFile('@mediapipe/hands/hands_solution_packed_assets.data').subarray(2341291, 4326731),
+  },
+  coarsePalmDetector: {
+    sha256: 'cae137ea2bb2ac43431620afa6068300911ee69372723acd231e33ed7083faf8',
+    createContents: () => resizeDetector(MODEL_SOURCES.palmDetector.createContents(), 128),
   },
   handLandmarks: {
     sha256: 'd7fde8ac11f8ce03f8663775bfc323f4fc9f2a38062b4f4efa142874ef5b2a48',
