@@ -11,7 +11,7 @@ interface LifecycleBindings {
 
 /**
  * Hermes caches the UTC offset for the life of its runtime, so after a time-zone change `Date` disagrees with
- * the native scheduler. A stale runtime therefore never counts as foreground, and reloads once it is active.
+ * the native scheduler. A stale runtime therefore never counts as foreground, and reloads once it is visible.
  */
 export class DeviceLifecycle implements AppLifecycle {
   private readonly launchTimeZone: string | null;
@@ -23,7 +23,8 @@ export class DeviceLifecycle implements AppLifecycle {
 
   isForeground(): boolean {
     const { appState, getTimeZone, reloadApp } = this.bindings;
-    if (appState.currentState !== 'active') return false;
+    // iOS reports `inactive` while Control Center or a system prompt covers the app, which keeps running.
+    if (appState.currentState !== 'active' && appState.currentState !== 'inactive') return false;
 
     const timeZone = getTimeZone();
     if (timeZone === this.launchTimeZone) return true;
@@ -33,7 +34,9 @@ export class DeviceLifecycle implements AppLifecycle {
   }
 
   subscribe(listener: () => void): () => void {
-    const subscription = this.bindings.appState.addEventListener('change', listener);
+    const subscription = this.bindings.appState.addEventListener('change', (state) => {
+      if (state !== 'inactive') listener();
+    });
     return () => subscription.remove();
   }
 }

@@ -14,7 +14,7 @@ function createLifecycle(currentState: AppStateStatus, currentTimeZone: string) 
 
 test.each([
   ['active', 'Europe/Berlin', true],
-  ['inactive', 'Europe/Berlin', false],
+  ['inactive', 'Europe/Berlin', true],
   ['background', 'Europe/Berlin', false],
   ['active', 'America/New_York', false],
 ] as const)('an app launched in Berlin that is %s in %s is foreground: %s', (state, timeZone, expected) => {
