@@ -8,7 +8,7 @@ import { holdVSign } from '@/test/camera';
 import { advanceTime, changeDevice, pressControl } from '@/test/renderApp';
 
 function openSavedAlarm() {
-  return openEditor((device) => seedAlarms(device, [buildAlarm({ label: 'Gym' })]), '07:00, Gym, Every day');
+  return openEditor((device) => seedAlarms(device, [buildAlarm({ label: 'Gym' })]), '07:00, Gym, Daily');
 }
 
 describe('saving', () => {
@@ -125,7 +125,7 @@ describe('leaving', () => {
 
     await pressControl('Cancel');
     await pressControl('Discard');
-    await pressControl('07:00, Gym, Every day');
+    await pressControl('07:00, Gym, Daily');
 
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Gym');
   });
@@ -153,7 +153,7 @@ describe('leaving', () => {
 
   it.each([
     ['New alarm', 'Add alarm'],
-    ['Edit alarm', '07:00, Every day'],
+    ['Edit alarm', '07:00, Daily'],
   ])('reopens "%s" with its draft after an alarm has rung', async (expectedTitle, controlName) => {
     const device = await openEditor((newDevice) => seedAlarms(newDevice, [buildAlarm()]), controlName);
     await typeText('Label', 'Swim');

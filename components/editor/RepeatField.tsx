@@ -7,10 +7,10 @@ import { REPEAT_MODES } from '@/domain/alarms/alarm';
 import { toggleWeekday } from '@/domain/alarms/editing';
 import { getRepeatDays, REPEAT_NAMES, type RepeatRule } from '@/domain/alarms/repeat';
 
-import { WeekdayPicker } from './WeekdayPicker';
 import { Chip } from '../ui/Chip';
 import { FieldError } from '../ui/FieldError';
 import { Section } from '../ui/Section';
+import { WeekdayPicker } from './WeekdayPicker';
 
 interface RepeatFieldProps {
   rule: RepeatRule;
@@ -18,7 +18,6 @@ interface RepeatFieldProps {
   onChange: (rule: RepeatRule) => void;
 }
 
-const CHIP_LABELS = { ...REPEAT_NAMES, daily: 'Daily' };
 /** On a narrower screen the chips form rows of three and two. */
 const SINGLE_ROW_MIN_SCREEN_WIDTH = 375;
 
@@ -32,7 +31,7 @@ export function RepeatField({ rule, hasError, onChange }: RepeatFieldProps): Rea
         {REPEAT_MODES.map((repeat) => (
           <View key={repeat} style={[styles.mode, hasTwoRows && styles.wideMode]}>
             <Chip
-              label={CHIP_LABELS[repeat]}
+              label={REPEAT_NAMES[repeat]}
               isSelected={repeat === rule.repeat}
               onPress={() => onChange({ repeat, days })}
             />

@@ -7,7 +7,7 @@ export type RepeatRule = Pick<Alarm, 'repeat' | 'days'>;
 
 export const REPEAT_NAMES: Record<RepeatMode, string> = {
   once: 'Once',
-  daily: 'Every day',
+  daily: 'Daily',
   weekdays: 'Weekdays',
   weekends: 'Weekends',
   custom: 'Custom',

@@ -59,7 +59,7 @@ test('editor: invalid draft', async ({ page }) => {
 test('editor: alarm beyond the limit', async ({ page }) => {
   await openApp(page, (device) => seedAlarms(device, buildAlarms(4, { hour: 10 })));
 
-  await pressControl(page, /Every day, locked/);
+  await pressControl(page, /Daily, locked/);
 
   await expect(page.getByText('This alarm is locked')).toBeVisible();
   await inspectScreen(page, 'editor-over-limit');

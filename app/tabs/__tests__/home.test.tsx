@@ -113,7 +113,7 @@ describe('alarm cards', () => {
     device.localization.formats.uses24HourClock = false;
     await changeDevice(() => device.lifecycle.enterForeground());
 
-    expect(screen.getByRole('button', { name: '7:05 PM, Every day' })).toHaveTextContent(/7:05\s*PM/);
+    expect(screen.getByRole('button', { name: '7:05 PM, Daily' })).toHaveTextContent(/7:05\s*PM/);
   });
 
   it('cancels the trigger of an alarm that is switched off', async () => {
@@ -145,7 +145,7 @@ describe('alarm cards', () => {
   it('opens Membership from the switch of an alarm beyond the limit', async () => {
     await openHome(buildAlarms(4));
 
-    await pressControl('07:15, Every day, locked', 'switch');
+    await pressControl('07:15, Daily, locked', 'switch');
 
     expect(screen.getByText('Unlimited alarms, with VIP')).toBeOnTheScreen();
   });

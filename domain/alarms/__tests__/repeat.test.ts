@@ -6,7 +6,7 @@ const SUNDAY = 7;
 describe('formatRepeatSummary', () => {
   it.each([
     ['once', 'Once'],
-    ['daily', 'Every day'],
+    ['daily', 'Daily'],
     ['weekdays', 'Weekdays'],
     ['weekends', 'Weekends'],
   ] as const)('describes %s as "%s"', (repeat, expected) => {
