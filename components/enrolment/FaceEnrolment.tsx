@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { SamplingScreen } from './SamplingScreen';
 import { Button } from '../ui/Button';
 import { SceneMessage } from '../ui/SceneMessage';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { TextButton } from '../ui/TextButton';
+import { SamplingScreen } from './SamplingScreen';
 
 interface FaceEnrolmentProps {
   /** Called when the user leaves the success state. The profile is already saved. */

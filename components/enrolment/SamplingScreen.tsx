@@ -3,15 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useCamera } from '@/hooks/camera/useCamera';
 import { useEnrolment } from '@/hooks/camera/useEnrolment';
 
-import { EnrolmentInstruction } from './EnrolmentInstruction';
-import { OvalGuide } from './OvalGuide';
 import { CameraFaultMessage } from '../camera/CameraFaultMessage';
 import { CameraFeed } from '../camera/CameraFeed';
 import { CameraPermissionScreen } from '../camera/CameraPermissionScreen';
 import { LightScreen } from '../camera/LightScreen';
 import { RetryButton } from '../camera/RetryButton';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { EnrolmentInstruction } from './EnrolmentInstruction';
+import { OvalGuide } from './OvalGuide';
+import { PrivacyNote } from './PrivacyNote';
 
 interface SamplingScreenProps {
   header: ReactNode;
@@ -58,13 +58,7 @@ export function SamplingScreen({ header, skipButton, onSaved }: SamplingScreenPr
       ) : (
         <EnrolmentInstruction feedback={feedback} />
       )}
-      {!camera.fault && (
-        <Notice
-          kind="info"
-          icon="shield-checkmark"
-          message="No photo is kept, only numbers that describe your face."
-        />
-      )}
+      {!camera.fault && <PrivacyNote />}
     </LightScreen>
   );
 }
