@@ -12,5 +12,7 @@ export function DoubleTapGuard(): ReactElement | null {
     return () => clearTimeout(timer);
   }, []);
 
-  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return isActive ? (
+    <View testID="double-tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />
+  ) : null;
 }

@@ -1,10 +1,11 @@
-import { DeviceRingtonePlayer } from '@/services/device/DeviceRingtonePlayer';
 import * as Audio from 'expo-audio';
 
-import { detectCameraMode } from './cameraMode';
+import { DeviceRingtonePlayer } from '@/services/device/DeviceRingtonePlayer';
+
 import { DEVICE_STATE_KEY, restoreDeviceState, serializeDeviceState } from '../deviceState';
 import { FakeServices } from '../FakeServices';
 import { BrowserServices } from './BrowserServices';
+import { detectCameraMode } from './cameraMode';
 
 declare global {
   interface Window {
@@ -34,6 +35,10 @@ export async function startBrowserDevice(): Promise<BrowserServices> {
   document.addEventListener('visibilitychange', () => {
     if (document.hidden) device.lifecycle.enterBackground();
     else device.lifecycle.enterForeground();
+  });
+  // expo-audio drops the promise of the browser's `play()`, which rejects if the sound stops while loading.
+  window.addEventListener('unhandledrejection', (event) => {
+    if (String(event.reason).startsWith('AbortError: The play() request')) event.preventDefault();
   });
   startSystemSound(device);
 

@@ -40,5 +40,9 @@ export async function pressControl(
   name: string | RegExp,
   role: Parameters<Page['getByRole']>[0] = 'button',
 ) {
-  await page.getByRole('main').getByRole(role, { name, exact: true }).click();
+  const control = page.getByRole('main').getByRole(role, { name, exact: true });
+  await control.waitFor();
+  // Playwright retries a covered click at other scroll positions, which would show in a screenshot.
+  await page.getByTestId('double-tap-guard').first().waitFor({ state: 'detached' });
+  await control.click();
 }
