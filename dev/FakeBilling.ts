@@ -1,3 +1,5 @@
+import { addYears } from 'date-fns/addYears';
+
 import { FREE_MEMBERSHIP, type Membership } from '@/domain/membership/entitlement';
 import type { Product, ProductId } from '@/domain/membership/products';
 import type {
@@ -8,7 +10,6 @@ import type {
   PurchaseResult,
 } from '@/services/Billing';
 import type { Clock } from '@/services/Clock';
-import { addYears } from 'date-fns/addYears';
 
 /** `cancel` affects only `buy`. `refuse` affects every call except `getProducts`, so Buy stays reachable. */
 export type BillingOutcome = 'succeed' | 'cancel' | 'slow' | 'unreachable' | 'refuse';

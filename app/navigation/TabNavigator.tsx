@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import type { TabParamList } from './routes';
-import { TabBar } from './TabBar';
 import { CalendarScreen } from '../tabs/calendar';
 import { HomeScreen } from '../tabs/home';
 import { SettingsScreen } from '../tabs/settings';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 

@@ -10,14 +10,14 @@ import { useIsNarrowPhone } from '@/hooks/layout/useIsNarrowPhone';
 import { useAppStore } from '@/hooks/useAppStore';
 import { selectFeatureAccess } from '@/store/membershipSlice';
 
-import { getAlarmTint } from './getAlarmTint';
-import { TimeText } from './TimeText';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { LockBadge } from '../ui/LockBadge';
 import { PandaAvatar } from '../ui/PandaAvatar';
 import { Switch } from '../ui/Switch';
 import { Tag } from '../ui/Tag';
+import { getAlarmTint } from './getAlarmTint';
+import { TimeText } from './TimeText';
 
 interface AlarmCardProps {
   alarm: Alarm;

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { AlarmDraft } from '@/domain/alarms/alarm';
 import { useAppStore } from '@/hooks/useAppStore';
 
-import { describeAlarm } from './describeAlarm';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { describeAlarm } from './describeAlarm';
 
 interface DeleteAlarmDialogProps {
   alarm: AlarmDraft;

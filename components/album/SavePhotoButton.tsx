@@ -6,9 +6,9 @@ import type { WakePhoto } from '@/domain/photos/wakePhoto';
 import { useAppStore } from '@/hooks/useAppStore';
 import { selectPhotoFrameId } from '@/store/photos/selectors';
 
-import { SaveToAlbumButton } from './SaveToAlbumButton';
 import { FramedPhoto } from '../frames/FramedPhoto';
 import type { ButtonVariant } from '../ui/Button';
+import { SaveToAlbumButton } from './SaveToAlbumButton';
 
 interface SavePhotoButtonProps {
   photo: WakePhoto;

@@ -6,9 +6,9 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { REQUIRED_FEATURES } from '@/store/photos/albumSlice';
 
-import { type Artwork, ExportHostContext } from './ExportHost';
 import { Button, type ButtonVariant } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { type Artwork, ExportHostContext } from './ExportHost';
 
 interface SaveToAlbumButtonProps {
   source: { kind: 'original'; photo: WakePhoto } | Artwork;

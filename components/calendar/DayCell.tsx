@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { type CalendarDay, describeCalendarDay } from '@/domain/photos/calendarDay';
 
+import { Touchable } from '../ui/Touchable';
 import { EmptyTile } from './EmptyTile';
 import { PhotoTile } from './PhotoTile';
 import { CELL_PADDING } from './WeekRow';
-import { Touchable } from '../ui/Touchable';
 
 interface DayCellProps {
   day: CalendarDay;

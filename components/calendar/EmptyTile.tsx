@@ -7,8 +7,8 @@ import { getDayOfMonth } from '@/domain/photos/calendar';
 import type { CalendarDay } from '@/domain/photos/calendarDay';
 import { useColors } from '@/hooks/useColors';
 
-import { MissedMark } from './MissedMark';
 import { AppText } from '../ui/AppText';
+import { MissedMark } from './MissedMark';
 
 interface EmptyTileProps {
   day: CalendarDay;

@@ -7,13 +7,13 @@ import { useCalendarHistory } from '@/hooks/photos/useCalendarHistory';
 import { useAppStore } from '@/hooks/useAppStore';
 import { selectHasUnreadablePhotos } from '@/store/photos/selectors';
 
-import { EmptyMonthCard } from './EmptyMonthCard';
-import { MissedMark } from './MissedMark';
-import { MonthGrid } from './MonthGrid';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Touchable } from '../ui/Touchable';
+import { EmptyMonthCard } from './EmptyMonthCard';
+import { MissedMark } from './MissedMark';
+import { MonthGrid } from './MonthGrid';
 
 interface MonthViewProps {
   month: string;

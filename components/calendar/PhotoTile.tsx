@@ -8,10 +8,10 @@ import type { CalendarDay } from '@/domain/photos/calendarDay';
 import { getTilt } from '@/domain/photos/tilt';
 import { useColors } from '@/hooks/useColors';
 
-import { MissedMark } from './MissedMark';
 import { ArtworkText } from '../photos/ArtworkText';
 import { PhotoImage } from '../photos/PhotoImage';
 import { AppText } from '../ui/AppText';
+import { MissedMark } from './MissedMark';
 
 interface PhotoTileProps {
   /** Must have at least one photo. */

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { getWeekdayName, listWeekdaysFrom } from '@/domain/weekdays';
 
-import { WeekRow } from './WeekRow';
 import { AppText } from '../ui/AppText';
+import { WeekRow } from './WeekRow';
 
 interface WeekdayInitialsProps {
   firstWeekday: number;

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useAppStore } from '@/hooks/useAppStore';
 
-import { LightScreen } from './LightScreen';
 import { Button } from '../ui/Button';
 import { SceneMessage } from '../ui/SceneMessage';
+import { LightScreen } from './LightScreen';
 
 interface CameraPermissionScreenProps {
   /** Says what the camera is needed for. */

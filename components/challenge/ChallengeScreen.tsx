@@ -7,11 +7,11 @@ import type { CameraSession } from '@/hooks/camera/useCamera';
 import type { ChallengeListeners } from '@/hooks/camera/useChallenge';
 import { useAppStore } from '@/hooks/useAppStore';
 
-import { ChallengeView } from './ChallengeView';
-import { Footnote } from './Footnote';
 import { CameraPermissionScreen } from '../camera/CameraPermissionScreen';
 import { LightScreen } from '../camera/LightScreen';
 import { RetryButton } from '../camera/RetryButton';
+import { ChallengeView } from './ChallengeView';
+import { Footnote } from './Footnote';
 
 interface ChallengeScreenProps extends ChallengeListeners {
   camera: CameraSession;

@@ -8,12 +8,12 @@ import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 import { useColors } from '@/hooks/useColors';
 import type { Challenge } from '@/recognition/challenge/verdict';
 
-import { ChallengeStatusLine } from './ChallengeStatusLine';
-import { Checklist } from './Checklist';
-import { ProgressRing } from './ProgressRing';
 import { CameraFaultMessage } from '../camera/CameraFaultMessage';
 import { CameraFeed } from '../camera/CameraFeed';
 import { getRaisedStyle } from '../ui/outlineStyles';
+import { ChallengeStatusLine } from './ChallengeStatusLine';
+import { Checklist } from './Checklist';
+import { ProgressRing } from './ProgressRing';
 
 interface ChallengeViewProps extends ChallengeListeners {
   camera: CameraSession;

@@ -11,9 +11,9 @@ import { formatLocalDate, pluralizeNoun } from '@/domain/photos/photoText';
 import type { WakePhoto } from '@/domain/photos/wakePhoto';
 import { useAppStore } from '@/hooks/useAppStore';
 
-import { CollageTile } from './CollageTile';
 import { ArtworkText } from '../photos/ArtworkText';
 import { TrackedImage } from '../photos/TrackedImage';
+import { CollageTile } from './CollageTile';
 
 interface CollageProps {
   month: string;

@@ -6,8 +6,8 @@ import type { WakePhoto } from '@/domain/photos/wakePhoto';
 import { useFittedWidth } from '@/hooks/layout/useFittedWidth';
 import { useColors } from '@/hooks/useColors';
 
-import { Collage, COLLAGE_SIZE } from './Collage';
 import { getRaisedStyle } from '../ui/outlineStyles';
+import { Collage, COLLAGE_SIZE } from './Collage';
 
 interface CollagePreviewProps {
   month: string;

@@ -10,11 +10,11 @@ import {
 } from '@/domain/timeEntry';
 import { useColors } from '@/hooks/useColors';
 
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
 import { TimeDial } from './TimeDial';
 import { TimeUnitRow } from './TimeUnitRow';
 import { getTimeUnitStyle } from './timeUnitStyle';
-import { AppText } from '../ui/AppText';
-import { Touchable } from '../ui/Touchable';
 
 interface DialTimePickerProps {
   time: ClockTime;

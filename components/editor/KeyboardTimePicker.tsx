@@ -13,9 +13,9 @@ import {
 } from '@/domain/timeEntry';
 import { useColors } from '@/hooks/useColors';
 
+import { FieldError } from '../ui/FieldError';
 import { TimeUnitRow } from './TimeUnitRow';
 import { getTimeUnitStyle } from './timeUnitStyle';
-import { FieldError } from '../ui/FieldError';
 
 interface KeyboardTimePickerProps {
   entry: TimeEntry;

@@ -6,10 +6,10 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useMembershipOffer } from '@/hooks/useMembershipOffer';
 import { selectFeatureAccess } from '@/store/membershipSlice';
 
+import { Section } from '../ui/Section';
 import { AvatarGrid } from './AvatarGrid';
 import { RingtoneList } from './RingtoneList';
 import { TwoHandField } from './TwoHandField';
-import { Section } from '../ui/Section';
 
 interface PaidChoiceFieldsProps {
   draft: AlarmDraft;

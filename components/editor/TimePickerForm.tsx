@@ -6,12 +6,12 @@ import type { ClockTime } from '@/domain/clockTime';
 import { parseTimeEntry, type TimeEntry, toTimeEntry } from '@/domain/timeEntry';
 import { useAppStore } from '@/hooks/useAppStore';
 
-import { DialTimePicker } from './DialTimePicker';
-import { KeyboardTimePicker } from './KeyboardTimePicker';
 import { Button } from '../ui/Button';
 import { DialogCard } from '../ui/DialogCard';
 import { RoundButton } from '../ui/RoundButton';
 import { TextButton } from '../ui/TextButton';
+import { DialTimePicker } from './DialTimePicker';
+import { KeyboardTimePicker } from './KeyboardTimePicker';
 
 interface TimePickerFormProps {
   initialTime: ClockTime;

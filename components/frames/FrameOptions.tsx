@@ -7,10 +7,10 @@ import type { WakePhoto } from '@/domain/photos/wakePhoto';
 import { useFreeSpace } from '@/hooks/layout/useFreeSpace';
 import { useColors } from '@/hooks/useColors';
 
-import { FramePreview } from './FramePreview';
 import { Checkable } from '../ui/Checkable';
 import { LockBadge } from '../ui/LockBadge';
 import { getRaisedStyle } from '../ui/outlineStyles';
+import { FramePreview } from './FramePreview';
 
 interface FrameOptionsProps {
   selectedFrame: Frame;

@@ -5,9 +5,9 @@ import { TINTS } from '@/constants/colors';
 import type { Frame } from '@/constants/frames';
 import type { WakePhoto } from '@/domain/photos/wakePhoto';
 
-import { PhotoFrame } from './PhotoFrame';
 import { getPathForWidth, PhotoImage } from '../photos/PhotoImage';
 import { Scene } from '../ui/Scene';
+import { PhotoFrame } from './PhotoFrame';
 
 interface FramePreviewProps {
   frame: Frame;

@@ -7,8 +7,8 @@ import type { WakePhoto } from '@/domain/photos/wakePhoto';
 import { useAppStore } from '@/hooks/useAppStore';
 import { selectPhotoFrameId } from '@/store/photos/selectors';
 
-import { PhotoFrame } from './PhotoFrame';
 import { PhotoImage } from '../photos/PhotoImage';
+import { PhotoFrame } from './PhotoFrame';
 
 interface FramedPhotoProps {
   photo: WakePhoto;

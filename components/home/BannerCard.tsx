@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 
-import type { Banner } from './banners/Banner';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Touchable } from '../ui/Touchable';
+import type { Banner } from './banners/Banner';
 
 interface BannerCardProps {
   banner: Banner;

@@ -7,11 +7,11 @@ import type { Alarm } from '@/domain/alarms/alarm';
 import { useAlarmActions } from '@/hooks/alarms/useAlarmActions';
 import { useAppStore } from '@/hooks/useAppStore';
 
-import { BannerCard } from './BannerCard';
-import { listBanners } from './banners/listBanners';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { BannerCard } from './BannerCard';
+import { listBanners } from './banners/listBanners';
 
 interface BannerListProps {
   /** Shown while there is no banner. */

@@ -6,11 +6,11 @@ import { getGreeting } from '@/domain/greeting';
 import { useIsNarrowPhone } from '@/hooks/layout/useIsNarrowPhone';
 import { useAppStore } from '@/hooks/useAppStore';
 
-import { BannerList } from './BannerList';
-import { NextAlarmText } from './NextAlarmText';
 import { WeekStrip } from '../calendar/WeekStrip';
 import { StreakChip } from '../photos/StreakChip';
 import { AppText } from '../ui/AppText';
+import { BannerList } from './BannerList';
+import { NextAlarmText } from './NextAlarmText';
 
 export function HomeHeader(): ReactElement {
   const greeting = useAppStore((state) => getGreeting(state.now));

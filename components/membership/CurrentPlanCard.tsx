@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { TINTS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 
-import type { PlanDescription } from './membershipText';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Scene } from '../ui/Scene';
+import type { PlanDescription } from './membershipText';
 
 interface CurrentPlanCardProps extends PlanDescription {
   /** Shown after the summary, such as a chevron. */

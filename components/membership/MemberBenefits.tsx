@@ -7,14 +7,14 @@ import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
 
-import { describePlan } from './membershipText';
-import { PAID_FEATURES } from './paidFeatures';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Scene } from '../ui/Scene';
 import { Screen } from '../ui/Screen';
+import { describePlan } from './membershipText';
+import { PAID_FEATURES } from './paidFeatures';
 
 interface MemberBenefitsProps {
   title: string;

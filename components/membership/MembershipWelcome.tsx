@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { Tier } from '@/domain/membership/entitlement';
 import type { TransactionKind } from '@/store/membershipSlice';
 
-import { MemberBenefits } from './MemberBenefits';
-import { CANCEL_SUBSCRIPTION_REMINDER, TIER_NAMES } from './membershipText';
 import { Confetti } from '../ui/Confetti';
 import { Notice } from '../ui/Notice';
+import { MemberBenefits } from './MemberBenefits';
+import { CANCEL_SUBSCRIPTION_REMINDER, TIER_NAMES } from './membershipText';
 
 export interface CompletedTransaction {
   kind: TransactionKind;

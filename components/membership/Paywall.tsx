@@ -7,6 +7,10 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useProducts } from '@/hooks/useProducts';
 import { selectFeatureAccess, selectHasSubscription } from '@/store/membershipSlice';
 
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { TextButton } from '../ui/TextButton';
 import { CurrentPlanCard } from './CurrentPlanCard';
 import { describePlan, formatBuyLabel, formatProductTerms } from './membershipText';
 import { PAID_FEATURES } from './paidFeatures';
@@ -14,10 +18,6 @@ import { PaywallHeader } from './PaywallHeader';
 import { PlanPicker } from './PlanPicker';
 import { StoreUnavailableCard } from './StoreUnavailableCard';
 import { TierComparison } from './TierComparison';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { Screen } from '../ui/Screen';
-import { TextButton } from '../ui/TextButton';
 
 interface PaywallProps {
   /** The locked feature that the user tapped. */

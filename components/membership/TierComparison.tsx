@@ -6,11 +6,11 @@ import type { Tier } from '@/domain/membership/entitlement';
 import { type PaidFeature, unlocksFeature } from '@/domain/membership/featureAccess';
 import { useColors } from '@/hooks/useColors';
 
-import { TIER_NAMES } from './membershipText';
-import { type FeatureDescription, PAID_FEATURES } from './paidFeatures';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { TIER_NAMES } from './membershipText';
+import { type FeatureDescription, PAID_FEATURES } from './paidFeatures';
 
 interface TierComparisonProps {
   highlightedFeature?: PaidFeature;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import type { TransactionProblem } from './transactionProblems';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { DialogCard } from '../ui/DialogCard';
 import { Scene } from '../ui/Scene';
+import type { TransactionProblem } from './transactionProblems';
 
 interface TransactionProblemDialogProps extends TransactionProblem {
   onDismiss: () => void;

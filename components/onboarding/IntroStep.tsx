@@ -7,13 +7,13 @@ import { SPACING } from '@/constants/layout';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { PageDots } from './PageDots';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import type { SceneName } from '../ui/Scene';
 import { SceneMessage } from '../ui/SceneMessage';
 import { Screen } from '../ui/Screen';
 import { TextButton } from '../ui/TextButton';
+import { PageDots } from './PageDots';
 
 interface IntroStepProps {
   onNext: () => void;

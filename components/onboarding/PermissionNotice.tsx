@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { PermissionStatus } from '@/services/Permissions';
 
-import type { PermissionStepContent } from './permissionSteps';
 import { SILENT_MODE_TIP } from '../settings/ringingTips';
 import { Notice } from '../ui/Notice';
+import type { PermissionStepContent } from './permissionSteps';
 
 interface PermissionNoticeProps {
   step: PermissionStepContent;

@@ -4,15 +4,15 @@ import { useAppContext } from '@/hooks/AppContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
 
-import { PermissionNotice } from './PermissionNotice';
-import { PERMISSION_STEPS, type PermissionStepContent } from './permissionSteps';
-import { StepHeader } from './StepHeader';
 import { HIDDEN_APP_TIP } from '../settings/ringingTips';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { SceneMessage } from '../ui/SceneMessage';
 import { Screen } from '../ui/Screen';
 import { TextButton } from '../ui/TextButton';
+import { PermissionNotice } from './PermissionNotice';
+import { PERMISSION_STEPS, type PermissionStepContent } from './permissionSteps';
+import { StepHeader } from './StepHeader';
 
 interface PermissionStepProps {
   step: PermissionStepContent;

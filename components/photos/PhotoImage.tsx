@@ -5,8 +5,8 @@ import { TINTS } from '@/constants/colors';
 import { THUMBNAIL_WIDTH_PX, type WakePhoto } from '@/domain/photos/wakePhoto';
 import { useServices } from '@/hooks/useServices';
 
-import { TrackedImage } from './TrackedImage';
 import { Icon } from '../ui/Icon';
+import { TrackedImage } from './TrackedImage';
 
 interface PhotoImageProps {
   /** A `filePath` or a `thumbnailPath`. */

@@ -8,10 +8,10 @@ import type { Ringing } from '@/domain/ringing/ringing';
 import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
 import { useAppStore } from '@/hooks/useAppStore';
 
-import { RockingAvatar } from './RockingAvatar';
 import { getAlarmTint } from '../alarms/getAlarmTint';
 import { TimeText } from '../alarms/TimeText';
 import { AppText } from '../ui/AppText';
+import { RockingAvatar } from './RockingAvatar';
 
 interface RingingHeaderProps {
   ringing: Ringing;

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 
-import { PermissionRow, type PermissionRowProps } from './PermissionRow';
-import { HIDDEN_APP_TIP, SILENT_MODE_TIP } from './ringingTips';
-import { TestAlarmRow } from './TestAlarmRow';
 import { Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
+import { PermissionRow, type PermissionRowProps } from './PermissionRow';
+import { HIDDEN_APP_TIP, SILENT_MODE_TIP } from './ringingTips';
+import { TestAlarmRow } from './TestAlarmRow';
 
 const PERMISSION_ROWS: readonly PermissionRowProps[] = [
   { kind: 'alarms', icon: 'alarm-outline', title: 'Alarms', consequence: 'Needed to ring on silent' },

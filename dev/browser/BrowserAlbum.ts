@@ -1,5 +1,6 @@
-import type { ViewRef } from '@/services/Album';
 import { toJpeg } from 'html-to-image';
+
+import type { ViewRef } from '@/services/Album';
 
 import { FakeAlbum } from '../FakeAlbum';
 

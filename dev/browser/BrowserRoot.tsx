@@ -1,14 +1,15 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+
 import { App } from '@/app/App';
 import { Touchable } from '@/components/ui/Touchable';
 import { INK, PAPER, TINTS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { FONTS } from '@/constants/typography';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
+import { DevPanel } from '../panel/DevPanel';
 import type { BrowserServices } from './BrowserServices';
 import { PhoneFrame, STATUS_BAR_HEIGHT } from './PhoneFrame';
-import { DevPanel } from '../panel/DevPanel';
 
 interface BrowserRootProps {
   device: BrowserServices;

@@ -1,8 +1,9 @@
+import * as Audio from 'expo-audio';
+
 import type { CameraPreview } from '@/services/Camera';
 import { DeviceRingtonePlayer } from '@/services/device/DeviceRingtonePlayer';
 import type { Recognizer } from '@/services/Recognizer';
 import type { Services } from '@/services/Services';
-import * as Audio from 'expo-audio';
 
 import { createFakeCameraPreview } from '../camera/createFakeCameraPreview';
 import { FakeBilling } from '../FakeBilling';
@@ -14,13 +15,13 @@ import { FakeLocalization } from '../FakeLocalization';
 import { FakeLockScreen } from '../FakeLockScreen';
 import { FakeRecognizer } from '../FakeRecognizer';
 import { FakeScheduler } from '../FakeScheduler';
+import { createBrowserRecognizer } from '../litert/createBrowserRecognizer';
 import { BrowserAlbum } from './BrowserAlbum';
 import { BrowserPermissions } from './BrowserPermissions';
 import { BrowserPhotoFiles } from './BrowserPhotoFiles';
 import { BrowserStorage } from './BrowserStorage';
 import type { CameraMode } from './cameraMode';
 import { WebcamPreview } from './WebcamPreview';
-import { createBrowserRecognizer } from '../litert/createBrowserRecognizer';
 
 /** Real adapters where a browser has the facility, and stand-ins for the rest. */
 export class BrowserServices implements Services {

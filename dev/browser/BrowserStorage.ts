@@ -1,5 +1,6 @@
-import type { KeyValueStorage } from '@/services/KeyValueStorage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
 /** AsyncStorage, which is localStorage in a browser, with a switch that makes writes fail. */
 export class BrowserStorage implements KeyValueStorage {

@@ -1,7 +1,8 @@
-import { INK } from '@/constants/colors';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type EdgeInsets, SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { INK } from '@/constants/colors';
 
 interface PhoneFrameProps {
   width: number;

@@ -1,6 +1,7 @@
-import type { CameraPreviewProps } from '@/services/Camera';
 import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import type { CameraPreviewProps } from '@/services/Camera';
 
 import { WebcamFrameSource } from './WebcamFrameSource';
 

@@ -1,11 +1,12 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
 import { Touchable } from '@/components/ui/Touchable';
 import { INK, LIGHT_COLORS, PAPER } from '@/constants/colors';
 import { CORNERS, OUTLINE_WIDTH } from '@/constants/layout';
 import { FONTS } from '@/constants/typography';
 import { useIsSmallPhone } from '@/hooks/layout/useIsSmallPhone';
-import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
 
 import { drawScene } from './drawScene';
 import { SCENE_IDS, type SceneId, SCENES } from './scenes';

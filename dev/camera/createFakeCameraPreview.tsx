@@ -1,7 +1,8 @@
-import type { CameraPreview, CameraPreviewProps } from '@/services/Camera';
 import { Image } from 'expo-image';
 import { type ReactElement, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import type { CameraPreview, CameraPreviewProps } from '@/services/Camera';
 
 import type { FakeCamera } from '../FakeCamera';
 import { drawScene } from './drawScene';

@@ -1,5 +1,6 @@
-import type { Model } from '@/recognition/inference/Model';
 import { getGlobalLiteRtPromise, loadLiteRt, type LiteRt, Tensor } from '@litertjs/core';
+
+import type { Model } from '@/recognition/inference/Model';
 
 /** The runtime writes its start-up log, with a warning about the absent NPU, to the error stream. */
 function printRuntimeError(line: string): void {

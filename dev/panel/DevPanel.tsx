@@ -1,13 +1,14 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
+
 import { Touchable } from '@/components/ui/Touchable';
 import { DARK_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { FONTS } from '@/constants/typography';
-import { type ReactElement, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
+import type { BrowserServices } from '../browser/BrowserServices';
 import type { PanelControl } from './PanelGroup';
 import { listPanelGroups } from './panelGroups';
-import type { BrowserServices } from '../browser/BrowserServices';
 
 interface DevPanelProps {
   device: BrowserServices;

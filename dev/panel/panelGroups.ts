@@ -1,14 +1,15 @@
-import { FREE_MEMBERSHIP, type Membership } from '@/domain/membership/entitlement';
-import type { PromptedPermission } from '@/services/Permissions';
 import { subYears } from 'date-fns/subYears';
 
-import { createChoiceGroup, type PanelGroup } from './PanelGroup';
-import { createAlarmGroup, createClockGroup } from './timeGroups';
+import { FREE_MEMBERSHIP, type Membership } from '@/domain/membership/entitlement';
+import type { PromptedPermission } from '@/services/Permissions';
+
 import type { BrowserServices } from '../browser/BrowserServices';
 import { switchCameraMode } from '../browser/cameraMode';
 import { reinstallApp, resetBrowserDevice } from '../browser/startBrowserDevice';
 import { seedDrawnPhotos } from '../drawnPhotos';
 import { createMembership } from '../FakeBilling';
+import { createChoiceGroup, type PanelGroup } from './PanelGroup';
+import { createAlarmGroup, createClockGroup } from './timeGroups';
 
 const SEEDED_DAY_COUNT = 30;
 const PLAN_NAMES = ['free', 'annualVip', 'expiredVip', 'lifetimeVip', 'lifetimeSvip'] as const;

@@ -2,8 +2,8 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
-import type { PanelGroup } from './PanelGroup';
 import type { BrowserServices } from '../browser/BrowserServices';
+import type { PanelGroup } from './PanelGroup';
 
 const TIME_FORMAT = 'EEE d MMM, HH:mm:ss';
 /** Longer than the 15 minutes for which a late alarm still rings. */

@@ -1,5 +1,3 @@
-import { ALL_WEEKDAYS } from '@/domain/weekdays';
-import type { NotificationsBinding, PendingRequest } from '@/services/device/scheduler/NotificationsBinding';
 import { daysInWeek, millisecondsInSecond } from 'date-fns/constants';
 import type {
   NotificationBehavior,
@@ -7,6 +5,9 @@ import type {
   NotificationRequestInput,
   NotificationTriggerInput,
 } from 'expo-notifications';
+
+import { ALL_WEEKDAYS } from '@/domain/weekdays';
+import type { NotificationsBinding, PendingRequest } from '@/services/device/scheduler/NotificationsBinding';
 
 import { Emitter } from '../Emitter';
 import type { FakeClock } from '../FakeClock';

@@ -1,7 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { type LocalDateTime, toInstant } from '@/domain/alarms/localDateTime';
 import { getNextDueLocal } from '@/domain/alarms/occurrence';
 import type { TriggerSchedule } from '@/domain/alarms/triggers/trigger';
-import { millisecondsInDay } from 'date-fns/constants';
 
 import type { FakeClock } from '../FakeClock';
 

@@ -1,7 +1,7 @@
+import type { FeatureAccess, PaidFeature } from '../membership/featureAccess';
 import { type Alarm, type AlarmDraft, disableAlarm } from './alarm';
 import { applyDraft, type DraftErrors, findDraftErrors } from './draft';
 import { findLockedFeature } from './paidChoices';
-import type { FeatureAccess, PaidFeature } from '../membership/featureAccess';
 
 export type AlarmRejection =
   | { status: 'invalid'; errors: DraftErrors }

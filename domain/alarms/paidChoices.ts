@@ -1,5 +1,5 @@
-import type { PaidChoices } from './alarm';
 import type { FeatureAccess, PaidFeature } from '../membership/featureAccess';
+import type { PaidChoices } from './alarm';
 
 export const FREE_CHOICES: PaidChoices = { avatarId: 1, ringtoneId: 1, twoHand: false };
 

@@ -1,9 +1,9 @@
 import { subDays } from 'date-fns/subDays';
 
-import { getSessionId, hasSessionEnded, type RingSession, type SessionKey } from './ringSession';
 import { type Alarm, disableAlarm } from '../alarms/alarm';
 import { toInstant } from '../alarms/localDateTime';
 import { getNextDueLocal } from '../alarms/occurrence';
+import { getSessionId, hasSessionEnded, type RingSession, type SessionKey } from './ringSession';
 
 type SessionsById = ReadonlyMap<string, RingSession>;
 

@@ -1,5 +1,9 @@
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 
+import type { Alarm } from '../alarms/alarm';
+import { getTimePart, toInstant } from '../alarms/localDateTime';
+import { FREE_CHOICES, getEffectiveChoices } from '../alarms/paidChoices';
+import type { FeatureAccess } from '../membership/featureAccess';
 import { listDueOccurrences } from './dueOccurrences';
 import {
   createSession,
@@ -13,10 +17,6 @@ import {
 import type { SchedulerSnapshot } from './schedulerSnapshot';
 import { isTestSession } from './testSession';
 import { canSessionRing, transitionSession } from './transition';
-import type { Alarm } from '../alarms/alarm';
-import { getTimePart, toInstant } from '../alarms/localDateTime';
-import { FREE_CHOICES, getEffectiveChoices } from '../alarms/paidChoices';
-import type { FeatureAccess } from '../membership/featureAccess';
 
 interface SessionInput {
   alarms: readonly Alarm[];

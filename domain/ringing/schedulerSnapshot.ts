@@ -1,5 +1,5 @@
-import type { SessionKey } from './ringSession';
 import type { PendingTrigger } from '../alarms/triggers/trigger';
+import type { SessionKey } from './ringSession';
 
 /** How long after a lock-screen stop, or after the app is closed, an open session rings again. */
 export const RE_RING_DELAY_SECONDS = 60;

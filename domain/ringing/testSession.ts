@@ -2,9 +2,9 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { startOfSecond } from 'date-fns/startOfSecond';
 import { nanoid } from 'nanoid/non-secure';
 
-import { createSession, type RingSession, type SessionKey } from './ringSession';
 import { toLocalDateTime } from '../alarms/localDateTime';
 import { FREE_CHOICES } from '../alarms/paidChoices';
+import { createSession, type RingSession, type SessionKey } from './ringSession';
 
 /** Long enough to lock the phone first. */
 export const TEST_ALARM_DELAY_SECONDS = 10;

@@ -4,8 +4,8 @@ import type { SearchTarget } from '@/recognition/FrameObservation';
 import type { CameraPreviewProps, FrameSource } from '@/services/Camera';
 import { type AnalyzedFrame, runCaptureLoop } from '@/services/captureLoop';
 
-import type { CameraSession } from './useCamera';
 import { useServices } from '../useServices';
+import type { CameraSession } from './useCamera';
 
 export const CAMERA_START_TIMEOUT_MS = 6000;
 

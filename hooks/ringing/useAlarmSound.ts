@@ -6,8 +6,8 @@ import { isSessionOpen } from '@/domain/ringing/ringSession';
 import type { AppState } from '@/store/AppState';
 
 import { useAppStore } from '../useAppStore';
-import { useQuietSeconds } from './useQuietSeconds';
 import { useServices } from '../useServices';
+import { useQuietSeconds } from './useQuietSeconds';
 
 /** Half of the re-ring delay, so the re-ring fires only if the app stops playing. */
 const WATCHDOG_INTERVAL_MS = 30_000;

@@ -1,11 +1,11 @@
 import type { SearchTarget } from '../FrameObservation';
-import { getAlignedCrop, getDetectedFaceCrop, getFaceBounds, getFaceCrop } from './faceGeometry';
-import type { FaceModels } from './faceModels';
-import { createSignature, type FaceSignature, matchesAnySignature } from './signature';
 import { getImageRegion, QUARTER_TURN, type Region, scaleRegion } from '../image/geometry';
 import type { RgbaImage } from '../image/RgbaImage';
 import { clusterDetections, type Detection, isSameObject } from '../inference/Detector';
 import type { Landmark } from '../inference/Landmarker';
+import { getAlignedCrop, getDetectedFaceCrop, getFaceBounds, getFaceCrop } from './faceGeometry';
+import type { FaceModels } from './faceModels';
+import { createSignature, type FaceSignature, matchesAnySignature } from './signature';
 
 const MAX_FACE_COUNT = 3;
 

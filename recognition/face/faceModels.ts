@@ -1,8 +1,8 @@
-import { getFaceCrop } from './faceGeometry';
 import { Detector, type DetectorConfig } from '../inference/Detector';
 import { Landmarker, type LandmarkerConfig } from '../inference/Landmarker';
 import type { ModelLoader } from '../inference/Model';
 import { type InputFormat, RegionModel } from '../inference/RegionModel';
+import { getFaceCrop } from './faceGeometry';
 
 const DETECTOR_CONFIG: DetectorConfig = {
   input: {

@@ -1,7 +1,7 @@
-import type { Model } from './Model';
-import { type InputFormat, RegionModel } from './RegionModel';
 import { getDistance, getRegionPoint, type Point, type Region } from '../image/geometry';
 import type { RgbaImage } from '../image/RgbaImage';
+import type { Model } from './Model';
+import { type InputFormat, RegionModel } from './RegionModel';
 
 /** A box is its center's x and y, its width and its height, followed by each keypoint's x and y. */
 const BOX_VALUE_COUNT = 4;

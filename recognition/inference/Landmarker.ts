@@ -1,5 +1,3 @@
-import type { Model } from './Model';
-import { type InputFormat, RegionModel } from './RegionModel';
 import {
   convertToDegrees,
   getAngleBetween,
@@ -9,6 +7,8 @@ import {
   type Region,
 } from '../image/geometry';
 import type { RgbaImage } from '../image/RgbaImage';
+import type { Model } from './Model';
+import { type InputFormat, RegionModel } from './RegionModel';
 
 /** In image pixels. `z` grows away from the camera. */
 export interface Landmark extends Point {

@@ -1,8 +1,8 @@
-import type { Model, ModelOutputs } from './Model';
 import { measureExposure } from '../image/exposure';
 import { type Region, scaleRegion } from '../image/geometry';
 import type { RgbaImage } from '../image/RgbaImage';
 import { blurTensor, CHANNEL_COUNT, mirrorTensor, sampleRegion, type TensorFormat } from '../image/tensor';
+import type { Model, ModelOutputs } from './Model';
 
 const DENOISE_BELOW_BRIGHTNESS = 65;
 

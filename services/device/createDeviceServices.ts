@@ -11,13 +11,13 @@ import { AppState, Platform } from 'react-native';
 
 import { systemAlarm } from '@/modules/system-alarm/SystemAlarm';
 
-import { DeviceLifecycle } from './DeviceLifecycle';
 import type { Billing } from '../Billing';
 import type { Services } from '../Services';
 import { DeviceCameraPreview } from './camera/DeviceCameraPreview';
 import { createDeviceRecognizer } from './createDeviceRecognizer';
 import { deviceAlbum } from './deviceAlbum';
 import { DeviceDisplay } from './DeviceDisplay';
+import { DeviceLifecycle } from './DeviceLifecycle';
 import { deviceLocalization } from './deviceLocalization';
 import { DevicePermissions } from './DevicePermissions';
 import { devicePhotoFiles } from './devicePhotoFiles';

@@ -3,10 +3,10 @@ import { Mutex } from 'async-mutex';
 import { listTriggerIds } from '@/domain/alarms/triggers/pendingTriggers';
 import type { AlarmMode } from '@/domain/alarms/triggers/trigger';
 
+import { runNativeCall } from '../retry';
 import type { SliceContext } from '../SliceContext';
 import { syncAlarmLimit } from './alarmAccess';
 import { AlarmStorage } from './AlarmStorage';
-import { runNativeCall } from '../retry';
 import { archiveOldSessions } from './sessionArchive';
 import { setIfChanged } from './stateUpdates';
 import { syncSessions } from './syncSessions';

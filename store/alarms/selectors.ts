@@ -1,8 +1,8 @@
 import type { Alarm, DisabledReason } from '@/domain/alarms/alarm';
 import type { RingSession } from '@/domain/ringing/ringSession';
 
-import type { AlarmsSlice } from './AlarmsSlice';
 import type { RingingSlice } from '../ringing/RingingSlice';
+import type { AlarmsSlice } from './AlarmsSlice';
 
 // A selector that returns a list builds a new array on each call, so a component wraps it in `useShallow`.
 

@@ -6,10 +6,10 @@ import { reconcileSessions } from '@/domain/ringing/reconcileSessions';
 import { mergeOpenSessions } from '@/domain/ringing/ringing';
 import { includesSession, isSessionOpen, type SessionKey } from '@/domain/ringing/ringSession';
 
+import { runNativeCall } from '../retry';
 import type { SliceContext } from '../SliceContext';
 import { getRingingAccess } from './alarmAccess';
 import type { AlarmStorage } from './AlarmStorage';
-import { runNativeCall } from '../retry';
 import { setAlarms, setSessions } from './stateUpdates';
 
 /** Opens and ends sessions by the clock and the scheduler, then updates the alarms that they belong to. */

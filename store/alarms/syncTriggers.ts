@@ -10,10 +10,10 @@ import type { AlarmMode } from '@/domain/alarms/triggers/trigger';
 import { isSessionOpen } from '@/domain/ringing/ringSession';
 import { isTestSession } from '@/domain/ringing/testSession';
 
+import { runNativeCall } from '../retry';
 import type { SliceContext } from '../SliceContext';
 import { getRingingAccess } from './alarmAccess';
 import { applyTriggerPlan } from './applyTriggerPlan';
-import { runNativeCall } from '../retry';
 import { setAlarms, setIfChanged, setSessions } from './stateUpdates';
 
 interface TriggerSyncOptions {

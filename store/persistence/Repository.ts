@@ -3,8 +3,8 @@ import type { z } from 'zod';
 
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
-import { type Envelope, parseEnvelope, serializeEnvelope } from './envelope';
 import { runNativeCall } from '../retry';
+import { type Envelope, parseEnvelope, serializeEnvelope } from './envelope';
 
 /** A list of records under one storage key. A single value, such as the settings, is a list of one. */
 export interface Collection<T> {

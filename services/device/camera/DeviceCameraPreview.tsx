@@ -4,9 +4,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { frameReader } from '@/modules/frame-reader/FrameReader';
 
+import type { CameraPreviewProps } from '../../Camera';
 import { DeviceFrameSource } from './DeviceFrameSource';
 import { exportPicture } from './exportPicture';
-import type { CameraPreviewProps } from '../../Camera';
 
 /** The default is the sensor's full resolution. iOS accepts only the sizes of its session presets. */
 const PICTURE_SIZE = Platform.OS === 'ios' ? '1280x720' : '1280x960';

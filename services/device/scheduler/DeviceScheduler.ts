@@ -2,12 +2,12 @@ import type { AlarmMode, AlarmPlatform, Alert, Trigger } from '@/domain/alarms/t
 import { includesSession, type SessionKey } from '@/domain/ringing/ringSession';
 import type { SchedulerSnapshot } from '@/domain/ringing/schedulerSnapshot';
 
-import { NotificationFacility } from './NotificationFacility';
-import type { NotificationsBinding } from './NotificationsBinding';
-import { type SchedulingBinding, SystemAlarmFacility } from './SystemAlarmFacility';
 import type { AlarmFacility, AlarmScheduler } from '../../AlarmScheduler';
 import type { Clock } from '../../Clock';
 import { waitForResult } from '../../timeouts';
+import { NotificationFacility } from './NotificationFacility';
+import type { NotificationsBinding } from './NotificationsBinding';
+import { type SchedulingBinding, SystemAlarmFacility } from './SystemAlarmFacility';
 
 /** From 0 to 1. A lower volume may not wake a sleeper. */
 const MIN_AUDIBLE_VOLUME = 0.25;

@@ -11,11 +11,11 @@ import {
 } from '@/domain/ringing/ringSession';
 import { RE_RING_DELAY_SECONDS, type SchedulerSnapshot } from '@/domain/ringing/schedulerSnapshot';
 
+import type { AlarmFacility } from '../../AlarmScheduler';
+import type { Clock } from '../../Clock';
 import { toAlertContent } from './alertContent';
 import type { NotificationsBinding } from './NotificationsBinding';
 import { toNotificationTrigger } from './notificationTrigger';
-import type { AlarmFacility } from '../../AlarmScheduler';
-import type { Clock } from '../../Clock';
 
 const RE_RING_ID = 're-ring';
 

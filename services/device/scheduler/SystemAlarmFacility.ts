@@ -3,8 +3,8 @@ import { type SessionKey, toSessionKey } from '@/domain/ringing/ringSession';
 import type { SchedulerSnapshot } from '@/domain/ringing/schedulerSnapshot';
 import type { SystemAlarmBinding, SystemAlarmStatus } from '@/modules/system-alarm/SystemAlarm.types';
 
-import { toAlertContent } from './alertContent';
 import type { AlarmFacility } from '../../AlarmScheduler';
+import { toAlertContent } from './alertContent';
 
 /** The part of the native alarm module that scheduling uses. */
 export interface SchedulingBinding extends Pick<
