@@ -1,6 +1,5 @@
 import { Asset } from 'expo-asset';
 
-import coarsePalmDetector from '@/assets/models/coarsePalmDetector.tflite';
 import faceDetector from '@/assets/models/faceDetector.tflite';
 import faceEmbedding from '@/assets/models/faceEmbedding.tflite';
 import faceLandmarks from '@/assets/models/faceLandmarks.tflite';
@@ -14,7 +13,6 @@ const MODEL_ASSET_IDS: Record<ModelName, number> = {
   faceLandmarks,
   handLandmarks,
   palmDetector,
-  coarsePalmDetector,
 };
 
 export function getModelAsset(name: ModelName): Asset {

@@ -1,10 +1,10 @@
 import type { HandPose } from '../FrameObservation';
-import { getImageRegion, type Point, QUARTER_TURN, type Region, scaleRegion } from '../image/geometry';
-import type { RgbaImage } from '../image/RgbaImage';
-import { isSameObject } from '../inference/Detector';
 import { getDetectedHandCrop, getHandCrop, getPalmBox, isSameHand } from './handGeometry';
 import type { HandModels } from './handModels';
 import { classifyHandPose, countVSigns } from './handPose';
+import { getImageRegion, type Point, QUARTER_TURN, type Region, scaleRegion } from '../image/geometry';
+import type { RgbaImage } from '../image/RgbaImage';
+import { isSameObject } from '../inference/Detector';
 
 /** Enough for two people. */
 const MAX_HAND_COUNT = 4;
@@ -56,9 +56,7 @@ export class HandTracker {
     for (const { landmarks, pose } of this.previousHands) {
       await this.examineCrop(search, getHandCrop(landmarks), pose);
     }
-    const regions = getSearchRegions(image, faceBounds);
-    await this.searchRegion(search, this.models.coarseDetector, regions[0]);
-    await this.detectNewHands(search, regions);
+    await this.detectNewHands(search, getSearchRegions(image, faceBounds));
     // A hand at the lens hides the face, and its palm may be out of view.
     if (search.hands.length === 0 && !faceBounds) await this.examineCrop(search, getImageRegion(image));
 
@@ -76,20 +74,11 @@ export class HandTracker {
     const sufficientHandCount = search.hands.length + countMissingVSigns(search);
     for (const region of regions) {
       if (search.hands.length >= sufficientHandCount) return;
-      await this.searchRegion(search, this.models.detector, region);
-    }
-  }
-
-  private async searchRegion(
-    search: HandSearch,
-    detector: HandModels['detector'],
-    region: Region,
-  ): Promise<void> {
-    if (countMissingVSigns(search) === 0) return;
-    const palms = await detector.detectObjects(search.image, region);
-    for (const palm of palms.slice(0, MAX_HAND_COUNT)) {
-      const isKnown = search.hands.some(({ landmarks }) => isSameObject(getPalmBox(landmarks), palm));
-      if (!isKnown) await this.examineCrop(search, getDetectedHandCrop(palm));
+      const palms = await this.models.detector.detectObjects(search.image, region);
+      for (const palm of palms.slice(0, MAX_HAND_COUNT)) {
+        const isKnown = search.hands.some(({ landmarks }) => isSameObject(getPalmBox(landmarks), palm));
+        if (!isKnown) await this.examineCrop(search, getDetectedHandCrop(palm));
+      }
     }
   }
 

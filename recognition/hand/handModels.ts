@@ -1,11 +1,14 @@
+import { getHandCrop } from './handGeometry';
 import { Detector, type DetectorConfig } from '../inference/Detector';
 import { Landmarker, type LandmarkerConfig } from '../inference/Landmarker';
 import type { ModelLoader } from '../inference/Model';
-import { getHandCrop } from './handGeometry';
+
+/** The model is published at 192 pixels. A palm within arm's length needs fewer, and this saves 30% of its time. */
+export const PALM_DETECTOR_INPUT_SIZE = 160;
 
 const DETECTOR_CONFIG: DetectorConfig = {
   input: {
-    size: 192,
+    size: PALM_DETECTOR_INPUT_SIZE,
     channelMeans: [0, 0, 0],
     divisor: 255,
     border: 'black',
@@ -13,25 +16,13 @@ const DETECTOR_CONFIG: DetectorConfig = {
     denoiseSigma: 5,
   },
   anchorGrids: [
-    { cellsPerAxis: 24, anchorsPerCell: 2 },
-    { cellsPerAxis: 12, anchorsPerCell: 6 },
+    { cellsPerAxis: PALM_DETECTOR_INPUT_SIZE / 8, anchorsPerCell: 2 },
+    { cellsPerAxis: PALM_DETECTOR_INPUT_SIZE / 16, anchorsPerCell: 6 },
   ],
   boxOutputName: 'Identity',
   logitOutputName: 'Identity_1',
   // The landmark model rejects false palms, so a low score costs only time.
   minScore: 0.2,
-};
-
-/** The same network at two thirds of the resolution. It takes under half the time, and misses small palms. */
-const COARSE_DETECTOR_CONFIG: DetectorConfig = {
-  ...DETECTOR_CONFIG,
-  input: { ...DETECTOR_CONFIG.input, size: 128 },
-  anchorGrids: [
-    { cellsPerAxis: 16, anchorsPerCell: 2 },
-    { cellsPerAxis: 8, anchorsPerCell: 6 },
-  ],
-  // A doubtful palm is left to the full detector, which locates it better.
-  minScore: 0.4,
 };
 
 const LANDMARKER_CONFIG: LandmarkerConfig = {
@@ -46,14 +37,12 @@ const LANDMARKER_CONFIG: LandmarkerConfig = {
 
 export interface HandModels {
   detector: Pick<Detector, 'detectObjects'>;
-  coarseDetector: Pick<Detector, 'detectObjects'>;
   landmarker: Pick<Landmarker, 'findLandmarks'>;
 }
 
 export async function loadHandModels(loadModel: ModelLoader): Promise<HandModels> {
   return {
     detector: new Detector(await loadModel('palmDetector'), DETECTOR_CONFIG),
-    coarseDetector: new Detector(await loadModel('coarsePalmDetector'), COARSE_DETECTOR_CONFIG),
     landmarker: new Landmarker(await loadModel('handLandmarks'), LANDMARKER_CONFIG),
   };
 }

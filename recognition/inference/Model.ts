@@ -4,7 +4,6 @@ export const MODEL_NAMES = [
   'faceLandmarks',
   'faceEmbedding',
   'palmDetector',
-  'coarsePalmDetector',
   'handLandmarks',
 ] as const;
 

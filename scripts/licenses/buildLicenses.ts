@@ -37,8 +37,8 @@ const sections: LicenseSection[] = [
   {
     title: 'Face and hand recognition',
     data: [
-      ...['MediaPipe Face Detection', 'MediaPipe Face Mesh', 'MediaPipe Hands (one copy resized)'].map(
-        (name) => createStandardEntry(name, 'Apache-2.0', 'Copyright Google LLC'),
+      ...['MediaPipe Face Detection', 'MediaPipe Face Mesh', 'MediaPipe Hands (input resized)'].map((name) =>
+        createStandardEntry(name, 'Apache-2.0', 'Copyright Google LLC'),
       ),
       createStandardEntry('dlib face recognition', 'CC0-1.0', 'Dedicated to the public domain by Davis King'),
       createFileEntry('face-api', 'MIT', '@vladmandic/face-api/LICENSE'),

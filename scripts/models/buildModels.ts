@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
+import { PALM_DETECTOR_INPUT_SIZE } from '@/recognition/hand/handModels';
 import { MODEL_NAMES, type ModelName } from '@/recognition/inference/Model';
 
 import { convertFaceEmbedding } from './convertFaceEmbedding';
@@ -35,13 +36,12 @@ const MODEL_SOURCES: Record<ModelName, ModelSource> = {
       convertFaceEmbedding(readPackageWeights('@vladmandic/face-api/model/face_recognition_model')),
   },
   palmDetector: {
-    sha256: 'e9a4aaddf90dda56a87235303cf00e4c2d3fb28725f68fd88772997dac905c18',
+    sha256: '6a6bd7b90a5eb8742e600985288ec8092467a784cb9274f2e8f70b3fc61d17a1',
     createContents: () =>
-      readPackageFile('@mediapipe/hands/hands_solution_packed_assets.data').subarray(2341291, 4326731),
-  },
-  coarsePalmDetector: {
-    sha256: 'cae137ea2bb2ac43431620afa6068300911ee69372723acd231e33ed7083faf8',
-    createContents: () => resizeDetector(MODEL_SOURCES.palmDetector.createContents(), 128),
+      resizeDetector(
+        readPackageFile('@mediapipe/hands/hands_solution_packed_assets.data').subarray(2341291, 4326731),
+        PALM_DETECTOR_INPUT_SIZE,
+      ),
   },
   handLandmarks: {
     sha256: 'd7fde8ac11f8ce03f8663775bfc323f4fc9f2a38062b4f4efa142874ef5b2a48',

@@ -21,38 +21,30 @@ interface SceneHand {
   detectedX?: number;
   /** Detected only in a region larger than the image. */
   isNear?: boolean;
-  /** Detected by the coarse detector too. */
-  isLarge?: boolean;
 }
 
 function getLandmarks(shape: HandShape, x: number) {
   return buildHandLandmarks(shape, { center: { x, y: 50 }, size: PALM_LENGTH });
 }
 
-function buildDetection({ shape, x, detectedX = x }: SceneHand) {
-  const landmarks = getLandmarks(shape, detectedX);
-  const keypoints = [WRIST, INDEX_FINGER.mcp, MIDDLE_FINGER.mcp].map((index) => landmarks[index]);
-  return { ...getPalmBox(landmarks), score: 0.9, keypoints };
-}
-
 /** Returns a tracker over stand-in models that see the hands passed to `findPoses`. */
 function createTracker() {
   let scene: SceneHand[] = [];
   const detectObjects = jest.fn(async (_, region: Region) =>
-    scene.filter(({ isNear }) => !isNear || region.size > IMAGE.width).map(buildDetection),
+    scene
+      .filter(({ isNear }) => !isNear || region.size > IMAGE.width)
+      .map(({ shape, x, detectedX = x }) => getLandmarks(shape, detectedX))
+      .map((landmarks) => ({
+        ...getPalmBox(landmarks),
+        score: 0.9,
+        keypoints: [WRIST, INDEX_FINGER.mcp, MIDDLE_FINGER.mcp].map((index) => landmarks[index]),
+      })),
   );
-  const coarseDetector = {
-    detectObjects: async () => scene.filter(({ isLarge }) => isLarge).map(buildDetection),
-  };
   async function findLandmarks(_: unknown, crop: Region) {
     const hand = scene.find(({ x, detectedX = x }) => Math.abs(detectedX - crop.center.x) < PALM_LENGTH / 2);
     return hand ? getLandmarks(hand.shape, hand.x) : null;
   }
-  const tracker = new HandTracker({
-    detector: { detectObjects },
-    coarseDetector,
-    landmarker: { findLandmarks },
-  });
+  const tracker = new HandTracker({ detector: { detectObjects }, landmarker: { findLandmarks } });
   async function findPoses(hands: SceneHand[], requiredVSignCount = 1) {
     scene = hands;
     detectObjects.mockClear();
@@ -72,20 +64,6 @@ test('skips the detector while a V-sign stays in place', async () => {
   await findPoses([{ ...leftVSign, x: 22 }]);
 
   expect(detectObjects).not.toHaveBeenCalled();
-});
-
-test('skips the full detector when the coarse one finds the V-sign', async () => {
-  const { findPoses, detectObjects } = createTracker();
-
-  await findPoses([{ ...leftVSign, isLarge: true }]);
-
-  expect(detectObjects).not.toHaveBeenCalled();
-});
-
-test('finds a small V-sign in the frame in which the coarse detector finds another hand', async () => {
-  const { findPoses } = createTracker();
-
-  expect(await findPoses([{ ...leftOpenHand, isLarge: true }, rightVSign])).toEqual(['vSign', 'other']);
 });
 
 test('finds a V-sign again in the frame in which it jumps', async () => {
