@@ -1,10 +1,10 @@
 import type { HandPose } from '../FrameObservation';
-import { getDetectedHandCrop, getHandCrop, getPalmBox, isSameHand } from './handGeometry';
-import type { HandModels } from './handModels';
-import { classifyHandPose, countVSigns } from './handPose';
 import { getImageRegion, type Point, QUARTER_TURN, type Region, scaleRegion } from '../image/geometry';
 import type { RgbaImage } from '../image/RgbaImage';
 import { isSameObject } from '../inference/Detector';
+import { getDetectedHandCrop, getHandCrop, getPalmBox, isSameHand } from './handGeometry';
+import type { HandModels } from './handModels';
+import { classifyHandPose, countVSigns } from './handPose';
 
 /** Enough for two people. */
 const MAX_HAND_COUNT = 4;

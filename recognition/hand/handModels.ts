@@ -1,7 +1,7 @@
-import { getHandCrop } from './handGeometry';
 import { Detector, type DetectorConfig } from '../inference/Detector';
 import { Landmarker, type LandmarkerConfig } from '../inference/Landmarker';
 import type { ModelLoader } from '../inference/Model';
+import { getHandCrop } from './handGeometry';
 
 /** The model is published at 192 pixels. A palm within arm's length needs fewer, and this saves 30% of its time. */
 export const PALM_DETECTOR_INPUT_SIZE = 160;
