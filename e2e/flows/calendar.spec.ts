@@ -10,6 +10,8 @@ test.beforeEach(({ page }) => openCalendar(page, (device) => seedPhotos(device, 
 
 test('a swipe across the photos changes the month', async ({ page }) => {
   const startCell = page.getByRole('button', { name: /^Tuesday 12/ });
+  // A forced drag does not wait for the double-tap guard to go; a hover does.
+  await startCell.hover();
 
   await startCell.dragTo(page.getByRole('button', { name: /^Friday 15/ }), { steps: 10, force: true });
 
