@@ -6,7 +6,7 @@ import { isSessionOpen } from '@/domain/ringing/ringSession';
 import { createTestSession, isTestSession } from '@/domain/ringing/testSession';
 import { type SessionEvent, transitionSession } from '@/domain/ringing/transition';
 import type { CapturedPhoto } from '@/services/CapturedPhoto';
-import { addTimeout } from '@/services/timeouts';
+import { waitForResult } from '@/services/timeouts';
 
 import type { AlarmReconciler } from '../alarms/AlarmReconciler';
 import { readMissedDates } from '../alarms/sessionArchive';
@@ -47,7 +47,7 @@ export function createRingingSlice(context: SliceContext, reconciler: AlarmRecon
   async function dismissWithPhoto(photo: CapturedPhoto, sessionId: string, label: string): Promise<void> {
     void runNativeCall(() => scheduler.muteAlerts(PHOTO_SAVE_TIMEOUT_MS));
     const photoSave = saveWakePhoto(photo, sessionId, label);
-    const photoSaveOrTimeout = addTimeout(photoSave, PHOTO_SAVE_TIMEOUT_MS).catch(() => undefined);
+    const photoSaveOrTimeout = waitForResult(photoSave, PHOTO_SAVE_TIMEOUT_MS);
 
     await endOpenSessions({ type: 'holdCompleted', completedAt: clock.getNow() }, photoSaveOrTimeout);
     await photoSave;
