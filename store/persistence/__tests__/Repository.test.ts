@@ -28,15 +28,20 @@ describe('readRecords', () => {
   test('reads a missing key as an empty collection', async () => {
     const { repository } = createRepository();
 
-    expect(await repository.readRecords(NOTES)).toMatchObject({ records: [], problem: null });
+    expect(await repository.readRecords(NOTES)).toEqual({
+      records: [],
+      problem: null,
+      hasQuarantinedEntries: false,
+    });
   });
 
   test('returns the valid records beside an invalid one', async () => {
     const { repository } = createRepository(MIXED_JSON);
 
-    expect(await repository.readRecords(NOTES)).toMatchObject({
+    expect(await repository.readRecords(NOTES)).toEqual({
       records: [{ text: 'first' }],
       problem: 'invalidRecords',
+      hasQuarantinedEntries: false,
     });
   });
 
@@ -56,7 +61,11 @@ describe('readRecords', () => {
     const { repository, storage } = createRepository();
     jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('I/O error'));
 
-    expect(await repository.readRecords(NOTES)).toMatchObject({ records: [], problem: 'readFailed' });
+    expect(await repository.readRecords(NOTES)).toEqual({
+      records: [],
+      problem: 'readFailed',
+      hasQuarantinedEntries: false,
+    });
   });
 });
 
@@ -117,9 +126,10 @@ describe('quarantineInvalidRecords', () => {
 
     await repository.quarantineInvalidRecords(NOTES);
 
-    expect(await repository.readRecords(NOTES)).toMatchObject({
+    expect(await repository.readRecords(NOTES)).toEqual({
       records: [{ text: 'first' }],
       problem: null,
+      hasQuarantinedEntries: true,
     });
   });
 

@@ -84,7 +84,8 @@ describe.each(SUBJECTS)('$name on $platform in $mode mode', ({ platform, mode, c
     await facility.schedule(weeklyTrigger);
     await facility.schedule(weeklyTrigger);
 
-    expect((await facility.getSnapshot()).triggers).toMatchObject([{ id: 'weekly', mode }]);
+    const isUnconfirmed = mode === 'notification' ? false : undefined;
+    expect((await facility.getSnapshot()).triggers).toEqual([{ id: 'weekly', mode, isUnconfirmed }]);
   });
 
   it('cancels only the given ids, and ignores unknown ones', async () => {
