@@ -3,7 +3,7 @@ import { Landmarker, type LandmarkerConfig } from '../inference/Landmarker';
 import type { ModelLoader } from '../inference/Model';
 import { getHandCrop } from './handGeometry';
 
-/** The model is published at 192 pixels. A palm within arm's length needs fewer, and this saves 30% of its time. */
+/** The model is published at 192 pixels. A palm at arm's length needs fewer, at 30% less arithmetic. */
 export const PALM_DETECTOR_INPUT_SIZE = 160;
 
 const DETECTOR_CONFIG: DetectorConfig = {
